@@ -1,0 +1,9 @@
+export const LIMITS = {
+  bodyBytes: 256 * 1024,
+  checkoutLines: 100,
+  nameLength: 120,
+  noteLength: 2000,
+  quantity: 100_000,
+  priceCents: 1_000_000,
+  listingsPerWeek: 2000,
+} as const;

@@ -1,0 +1,84 @@
+import * as z from 'zod';
+import { readPhone } from '../contact';
+import { LIMITS } from '../limits';
+import { isExactQty } from '../quantity';
+
+// The C0 and C1 controls, less the tab and line breaks that a note may hold.
+const CONTROLS = /[^\t\n\r -~\u00a0-\uffff]/g;
+
+export const idField = z.string('An id is needed.').min(1, 'An id is needed.').max(64);
+
+/** One line of text. `missing` is the message for when it is left out. */
+export function nameField(missing: string): z.ZodString {
+  return z
+    .string(missing)
+    .overwrite((text) => text.replace(CONTROLS, '').replace(/\s+/g, ' ').trim())
+    .min(1, missing)
+    .max(LIMITS.nameLength, 'Keep this to 120 characters or fewer.');
+}
+
+/** Free text that may be left out. A blank one is stored as null. */
+export const noteField = z
+  .string('A note must be text.')
+  .overwrite((text) => text.replace(CONTROLS, '').trim())
+  .max(LIMITS.noteLength, 'Keep a note to 2,000 characters or fewer.')
+  .transform((text) => text || null)
+  .nullable();
+
+/** Text that `read` puts in its one stored form, or turns down by giving nothing. */
+export function readField<T>(
+  read: (text: string) => T | undefined,
+  problem: string,
+): z.ZodType<T, string> {
+  return z.string(problem).transform((text, context) => {
+    const value = read(text);
+    if (value !== undefined) return value;
+    context.addIssue(problem);
+    return z.NEVER;
+  });
+}
+
+const address = z.email().max(254);
+
+function readEmail(text: string): string | undefined {
+  return address.safeParse(text.trim().toLowerCase()).data;
+}
+
+function orBlank<T>(read: (text: string) => T): (text: string) => T | null {
+  return (text) => (text.trim() ? read(text) : null);
+}
+
+const EMAIL_HINT = 'Enter an e-mail address, like chef@example.com.';
+
+export const emailField = readField(readEmail, EMAIL_HINT);
+export const optionalEmailField = readField(orBlank(readEmail), EMAIL_HINT).nullable();
+export const optionalPhoneField = readField(
+  orBlank(readPhone),
+  'Enter a phone number with its area code, like 604-555-0123.',
+).nullable();
+export const contactField = readField(
+  (text) => readEmail(text) ?? readPhone(text),
+  'Enter an e-mail address or a phone number with its area code.',
+);
+
+// Years are bounded so that every day has a week and a cutoff that can be written down.
+const inThisCentury = (text: string): boolean => text.startsWith('20');
+
+export const dayField = z.iso
+  .date('Give the day as year-month-day, like 2027-01-14.')
+  .refine(inThisCentury, 'The year must be from 2000 to 2099.');
+
+export const instantField = z.iso
+  .datetime({ offset: true, error: 'Give the time with its zone, like 2027-01-12T07:00:00Z.' })
+  .refine(inThisCentury, 'The year must be from 2000 to 2099.');
+
+export const quantityField = z
+  .number('A quantity must be a number.')
+  .min(0, 'A quantity cannot be negative.')
+  .max(LIMITS.quantity, 'A quantity can be at most 100,000.')
+  .refine(isExactQty, 'A quantity has at most three decimals.');
+
+export const priceField = z
+  .int('A price must be in whole cents.')
+  .min(1, 'A price must be above zero.')
+  .max(LIMITS.priceCents, 'A price can be at most $10,000.');

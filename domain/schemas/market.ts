@@ -1,0 +1,13 @@
+import * as z from 'zod';
+
+/** Who runs this market, and the tax that it adds. */
+export const marketSchema = z.object({
+  seller: z.object({
+    name: z.string(),
+    address: z.string().nullable(),
+    phone: z.string().nullable(),
+    email: z.string().nullable(),
+  }),
+  gstPercent: z.number(),
+});
+export type Market = z.output<typeof marketSchema>;

@@ -1,0 +1,14 @@
+/** The words of a text without case, accents or punctuation, for comparing what people type. */
+export function plainWords(text: string): string[] {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]|['’ʼ]/g, '')
+    .toLowerCase()
+    .split(/[\s!-/:-@[-`{-~·–—“”]+/)
+    .filter(Boolean);
+}
+
+/** "1 listing", "3 listings" */
+export function countOf(count: number, one: string, many = `${one}s`): string {
+  return `${count} ${count === 1 ? one : many}`;
+}
