@@ -1,5 +1,5 @@
 import { fill, line, soft, WHITE } from '../paint';
-import { circle, ellipse, mirrored, place } from '../paths';
+import { circle, place } from '../paths';
 import type { Shape } from '../picture';
 
 // Emblems on a disc, so that none is taken for the portrait of a particular animal.
@@ -22,8 +22,8 @@ export function shellfishMark(): Shape[] {
   const colour = '#386B5E';
   return [
     ...disc(colour),
-    soft('M71 65L56 52C54 22 106 22 104 52L89 65L91 71L69 71Z', WHITE, 2),
-    line('M80 62L80 36M76.5 62L69 39M83.5 62L91 39M72.5 61L61.5 47M87.5 61L98.5 47', colour, 1.8),
+    soft('M74 68L59 56C45 25 115 25 101 56L86 68Q80 72 74 68Z', WHITE, 2),
+    line('M80 62L80 38M75 61L66 43M85 61L94 43', colour, 1.8),
   ];
 }
 
@@ -31,16 +31,11 @@ export function crustaceanMark(): Shape[] {
   const colour = '#9C5634';
   return [
     ...disc(colour),
-    // Claws, a shell and jointed legs
-    line(
-      mirrored('M70 52L63 45M68 56L58 55L54 59M69 60L61 63L59 68M73 63L68 68L68 72M76 50L75.5 44'),
-      WHITE,
-      2.8,
-    ),
+    // A pincer
     soft(
-      ellipse(80, 56, 14, 9.5) +
-        mirrored('M63 45C54 41 57 30 66 28L64.5 37L72 33C73 40 69 45 63 45Z'),
+      'M71 65C56 58 58 33 78 24C73 33 73 42 78 49Q86 48 93 55Q92 62 86 65ZM83 45Q89 39 88 29C97 35 99 44 95 51Q90 46 83 45ZM72 69L85 69L84 75L73 75Z',
       WHITE,
+      1.5,
     ),
   ];
 }

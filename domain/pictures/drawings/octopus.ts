@@ -30,7 +30,7 @@ function suckers(arms: readonly Arm[]): string {
   return arms
     .flatMap(([centre, edge]) => {
       const arm = tube(centre, TAPER);
-      return steps(12, 0.24, 0.86).map((u) => dot(arm(u, edge), 0.45 + profile(TAPER, u) * 0.13));
+      return steps(12, 0.29, 0.86).map((u) => dot(arm(u, edge), 0.45 + profile(TAPER, u) * 0.13));
     })
     .join('');
 }

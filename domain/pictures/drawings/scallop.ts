@@ -28,7 +28,7 @@ function valve({ ribs, spiny, shell, groove, pale }: Scallop): Shape[] {
   return [
     outlined(EARS, shell, groove, 1),
     line('M-21 27L-5 34M-22 32L-6 35.5M14 28L5 34M13.5 33L6 35.5', groove, 0.7, 0.7),
-    outlined(`M0 37Q-14 21 -35 7${lobes.join('')}Q14 21 0 37Z`, shell, groove, 1),
+    outlined(`M0 37L-35 7${lobes.join('')}Z`, shell, groove, 1),
     fill(
       strip((u, v) => face(0.03 + 0.94 * u, v), 0.02, 0.36) +
         strip(face, 0.56, 0.66) +
