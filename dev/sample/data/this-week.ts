@@ -6,7 +6,10 @@ import { BUYERS, HARVESTERS } from './people';
 const { greyHeron, paperBoat, sideways, sleepyOtter, tallTale } = HARVESTERS;
 const { ninthTeacup, nullePart, tinLantern, umbrella } = BUYERS;
 
-/** Those that close within a day have no orders, so that each start can renew them without a trace. */
+/**
+ * An offer with orders is published once a week and then runs its course. So those that close within
+ * a day have none, and one that is low and one that is sold out stay open until the week ends.
+ */
 export const THIS_WEEK: ThisWeekOffer[] = [
   {
     slot: 'crab',
@@ -162,7 +165,7 @@ export const THIS_WEEK: ThisWeekOffer[] = [
   {
     slot: 'scallop',
     harvester: sleepyOtter,
-    closesIn: 2 * DAY,
+    closesIn: 7 * DAY,
     product: {
       species: 'Pink scallop',
       category: 'shellfish',
@@ -285,7 +288,7 @@ export const THIS_WEEK: ThisWeekOffer[] = [
   {
     slot: 'geoduck',
     harvester: sleepyOtter,
-    closesIn: 4 * DAY,
+    closesIn: 7 * DAY,
     product: {
       species: 'Geoduck',
       category: 'shellfish',

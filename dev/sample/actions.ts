@@ -1,0 +1,49 @@
+/** What the sample's people do, each through the server's own use case. */
+import type { User } from '@tidecall/domain/schemas/accounts';
+import type { Listing } from '@tidecall/domain/schemas/listings';
+import type { Order } from '@tidecall/domain/schemas/orders';
+import type { Context } from '../../server/context';
+import { toInstant } from '../../server/database/columns';
+import { addListing } from '../../server/modules/listings/add-listing';
+import { placeOrders } from '../../server/modules/orders/place-orders';
+import { notFound } from '../../server/refuse';
+import type { SampleBuyer, SamplePerson } from './data/people';
+import { recall } from './ledger';
+import type { DatedOffer } from './schedule';
+
+export function userOf({ db }: Context, { email }: SamplePerson): Promise<User> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('contact', '=', email)
+    .executeTakeFirstOrThrow(() => notFound('account'));
+}
+
+export async function publish(
+  context: Context,
+  { harvester, product, harvestDay, cutoff }: Omit<DatedOffer, 'slot'>,
+): Promise<Listing> {
+  const harvesterId = await recall(context, harvester.email);
+  if (!harvesterId) throw notFound('harvester');
+  const cutoffAt = toInstant(cutoff);
+  return addListing(context, {
+    ...product,
+    harvesterId,
+    harvestDay,
+    cutoffAt,
+    status: 'published',
+  });
+}
+
+export async function order(
+  context: Context,
+  buyer: SampleBuyer,
+  cart: { listing: Listing; qty: number }[],
+): Promise<Order[]> {
+  const lines = cart.map(({ listing, qty }) => ({
+    listingId: listing.id,
+    requestedQty: qty,
+    unitPrice: listing.pricePerUnit,
+  }));
+  return placeOrders(context, await userOf(context, buyer), { lines });
+}
