@@ -1,0 +1,1 @@
+export { OwnRestaurantScreen as default } from '@/features/restaurant/ui/screens/own-restaurant-screen';

@@ -1,0 +1,1 @@
+export { SetupScreen as default } from '@/features/restaurant/ui/screens/setup-screen';

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { defineStyles } from '@/hooks/use-theme';
+
+export function Slab({ style, ...props }: ViewProps): ReactNode {
+  return <View {...props} style={[useStyles().slab, style]} />;
+}
+
+/** A slab that runs to the foot of the screen, for a list or a whole-screen state. */
+export function TallSlab({ style, ...props }: ViewProps): ReactNode {
+  return <View {...props} style={[useStyles().tall, style]} />;
+}
+
+const useStyles = defineStyles((palette) => ({
+  slab: {
+    backgroundColor: palette.slab,
+    borderRadius: RADIUS.slab,
+    padding: SPACE.l,
+    gap: SPACE.m,
+  },
+  tall: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: palette.slab,
+    borderTopLeftRadius: RADIUS.slab,
+    borderTopRightRadius: RADIUS.slab,
+  },
+}));

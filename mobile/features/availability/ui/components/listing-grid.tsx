@@ -1,0 +1,129 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { Listing, Week } from '@tidecall/domain/schemas/listings';
+import { countOf } from '@tidecall/domain/words';
+import { router } from 'expo-router';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/button';
+import { PullToRefresh } from '@/components/pull-to-refresh';
+import { Scene } from '@/components/scene';
+import { TallSlab } from '@/components/slab';
+import { SHADOW, SPACE, TARGET } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useLastCutoff, useToday } from '@/hooks/use-clock';
+import { useStored } from '@/store/hooks';
+import { selectFavourites } from '../../favourites-slice';
+import { NO_FILTERS, type Filters } from '../../filters';
+import { useCardColumns } from '../../hooks/use-card-columns';
+import type { Settling } from '../../hooks/use-settling';
+import { useSteadyOrder } from '../../hooks/use-steady-order';
+import { inCategory, matchListings } from '../../match-listings';
+import { sortListings } from '../../sort-listings';
+import { FilterChips } from './filter-chips';
+import { ListingCard } from './listing-card';
+
+interface Props {
+  week: Week;
+  filters: Filters;
+  /** Stands above the cards. */
+  notice: ReactNode;
+  onChangeFilters: (change: Partial<Filters>) => void;
+  onAdd: (id: string) => void;
+  settling: Settling;
+}
+
+// The list would otherwise chase a card to wherever a new sort puts it.
+const STAY_PUT = { disabled: true };
+
+const openListing = (id: string): void => router.navigate(`/listing/${id}`);
+
+export function ListingGrid({
+  week,
+  filters,
+  notice,
+  onChangeFilters,
+  onAdd,
+  settling,
+}: Props): ReactNode {
+  const list = useRef<FlashListRef<Listing>>(null);
+  const columns = useCardColumns();
+  const paddingBottom = useBottomInset();
+  const today = useToday();
+  const now = useLastCutoff(week.items);
+  const sorted = sortListings(week.items, filters.sort, now);
+  const favourites = useStored(selectFavourites);
+  const matches = matchListings(sorted, filters, favourites, now);
+
+  const view = JSON.stringify([week.weekStart, filters]);
+  const { settled, settle, refresh } = settling;
+  const { listings, arrived } = useSteadyOrder(
+    inCategory(matches, filters.category),
+    view + settled,
+    now,
+  );
+
+  const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
+  useLayoutEffect(toTop, [view]);
+
+  return (
+    <TallSlab>
+      <FlashList
+        ref={list}
+        testID="listing-grid"
+        data={listings}
+        numColumns={columns}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <ListingCard listing={item} today={today} onOpen={openListing} onAdd={onAdd} />
+        )}
+        maintainVisibleContentPosition={STAY_PUT}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={<PullToRefresh onRefresh={refresh} />}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={
+          <>
+            <FilterChips matches={matches} filters={filters} onChange={onChangeFilters} />
+            {notice && <View style={styles.notice}>{notice}</View>}
+          </>
+        }
+        ListEmptyComponent={
+          <Scene
+            picture="net"
+            title="Nothing matches"
+            message="Try another word, or take a filter off."
+          >
+            <Button label="Clear filters" onPress={() => onChangeFilters(NO_FILTERS)} />
+          </Scene>
+        }
+      />
+      {arrived > 0 && (
+        <Button
+          icon="arrow-up"
+          label={countOf(arrived, 'new listing')}
+          onPress={() => {
+            settle();
+            toTop();
+          }}
+          style={styles.arrived}
+        />
+      )}
+    </TallSlab>
+  );
+}
+
+/** With each card's own margin, this makes the slab's usual padding. */
+const GUTTER = SPACE.l - SPACE.m / 2;
+
+const styles = StyleSheet.create({
+  header: { marginHorizontal: -GUTTER, paddingTop: SPACE.m, paddingBottom: SPACE.s },
+  notice: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  arrived: {
+    position: 'absolute',
+    bottom: SPACE.xl,
+    alignSelf: 'center',
+    minHeight: TARGET,
+    borderRadius: TARGET / 2,
+    boxShadow: SHADOW.high,
+  },
+});

@@ -1,0 +1,74 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { router } from 'expo-router';
+import { usePlaceOrdersMutation } from '@/features/orders/orders-api';
+import { useOnline } from '@/hooks/use-online';
+import { isFailure } from '@/services/http';
+import { toast } from '@/services/toast';
+import { useStored, useStoreDispatch } from '@/store/hooks';
+import { checkoutAnswered, checkoutSent, linesRemoved, selectUnanswered } from '../cart-slice';
+import type { ReviewedLine } from '../review-cart';
+
+interface Checkout {
+  place: () => Promise<void>;
+  busy: boolean;
+  /** The last try got no answer, so the order may have been placed. */
+  inDoubt: boolean;
+  /** Why Place order is disabled. */
+  blocked?: string;
+  /** What the server said of a line when it refused this very cart. */
+  refusalOf: (line: ReviewedLine) => string | undefined;
+}
+
+export function useCheckout(lines: readonly ReviewedLine[]): Checkout {
+  const dispatch = useStoreDispatch();
+  const unanswered = useStored(selectUnanswered);
+  const online = useOnline();
+  const [placeOrders, { isLoading: busy, error, originalArgs }] = usePlaceOrdersMutation();
+
+  const asked = lines.map(({ line, qty }) => ({
+    listingId: line.listing.id,
+    requestedQty: qty,
+    unitPrice: line.listing.pricePerUnit,
+  }));
+
+  const place = async (): Promise<void> => {
+    // From the store and not this render, so that two taps in one frame share a key.
+    const key = dispatch((_, getState) => selectUnanswered(getState())?.key ?? nanoid());
+    dispatch(checkoutSent(key));
+    const result = await placeOrders({ key, lines: asked });
+    if (!result.data) {
+      if (isFailure(result.error) && ['invalid', 'conflict'].includes(result.error.code ?? ''))
+        dispatch(checkoutAnswered());
+      return;
+    }
+    const [first, ...others] = result.data.items.map(({ id }) => id);
+    toast.success(
+      others.length
+        ? `${others.length + 1} orders placed, one for each delivery day.`
+        : 'Order placed.',
+    );
+    router.navigate(`/order/${first}${others.length ? `?with=${others.join()}` : ''}`);
+    dispatch(checkoutAnswered());
+    dispatch(linesRemoved(asked.map(({ listingId }) => listingId)));
+  };
+
+  // Its own order may be why stock is short now, so an unchanged cart can always be sent again.
+  const resendable = unanswered?.edited === false;
+  const faults = resendable ? 0 : lines.filter(({ fault }) => fault).length;
+  const faulty =
+    faults > 0
+      ? `Fix the marked ${faults === 1 ? 'item' : 'items'} to place your order.`
+      : undefined;
+  const refused =
+    isFailure(error) && JSON.stringify(originalArgs?.lines) === JSON.stringify(asked)
+      ? error.lines
+      : [];
+
+  return {
+    place,
+    busy,
+    inDoubt: unanswered !== null && !busy,
+    blocked: online ? faulty : "You're offline. Reconnect to place your order.",
+    refusalOf: ({ listing }) => refused?.find(({ listingId }) => listingId === listing.id)?.message,
+  };
+}

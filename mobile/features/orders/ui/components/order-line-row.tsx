@@ -1,0 +1,36 @@
+import { formatMoney, formatUnitPrice } from '@tidecall/domain/money';
+import { formatQty } from '@tidecall/domain/quantity';
+import type { OrderLine } from '@tidecall/domain/schemas/orders';
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/banner';
+import { Column } from '@/components/layout';
+import { Meter } from '@/components/meter';
+import { SpeciesRow } from '@/components/species-tile';
+import { Text } from '@/components/text';
+import { expectedAmount, SHORTFALL_WORDS } from '../../order-words';
+
+function progressWords({ requestedQty, confirmedQty, deliveredQty, unit }: OrderLine): string {
+  const asked = formatQty(requestedQty, unit);
+  if (deliveredQty !== null) return `${formatQty(deliveredQty, unit)} delivered, ${asked} ordered`;
+  return confirmedQty === null ? `${asked} ordered` : `${confirmedQty} of ${asked} confirmed`;
+}
+
+export function OrderLineRow({ line }: { line: OrderLine }): ReactNode {
+  return (
+    <Column gap="m">
+      <SpeciesRow
+        of={line}
+        details={[`${formatUnitPrice(line.unitPrice, line.unit)} · ${line.form}`]}
+        trailing={<Text variant="strong">{formatMoney(expectedAmount(line))}</Text>}
+      >
+        <Text variant="label" colour={line.shortfall ? 'warning' : 'text'}>
+          {progressWords(line)}
+        </Text>
+        {line.shortfall && <Meter part={line.confirmedQty ?? 0} whole={line.requestedQty} />}
+      </SpeciesRow>
+      {line.shortfall && (
+        <Banner icon="information-circle-outline" message={SHORTFALL_WORDS[line.shortfall]} />
+      )}
+    </Column>
+  );
+}

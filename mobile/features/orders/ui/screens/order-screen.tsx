@@ -1,0 +1,99 @@
+import type { Order } from '@tidecall/domain/schemas/orders';
+import { formatDay } from '@tidecall/domain/time-words';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Fact } from '@/components/fact';
+import { Loaded } from '@/components/loaded';
+import { Screen } from '@/components/screen';
+import { RowsSkeleton } from '@/components/skeleton';
+import { Slab } from '@/components/slab';
+import { Slabs } from '@/components/slabs';
+import { Tag } from '@/components/tag';
+import { Timeline } from '@/components/timeline';
+import { useRestaurantQuery } from '@/features/restaurant/restaurant-api';
+import { DeliverTo } from '@/features/restaurant/ui/components/deliver-to';
+import { usePolling, useRefetchOnReturn } from '@/hooks/use-fresh';
+import { copy } from '@/services/clipboard';
+import { expectedAmount, statusWords, stepsOf } from '../../order-words';
+import { useOrderQuery } from '../../orders-api';
+import { CancelSlab } from '../components/cancel-slab';
+import { Estimate } from '../components/estimate';
+import { OrderLineRow } from '../components/order-line-row';
+
+/** Another order from the same checkout. */
+function PlacedWith({ id }: { id: string }): ReactNode {
+  const order = useOrderQuery(id).data;
+  if (!order) return null;
+  return (
+    <Fact
+      icon="cube-outline"
+      label={`Also placed: order ${order.number}`}
+      value={`Delivery ${formatDay(order.deliveryDate)}`}
+      onPress={() => router.push(`/order/${id}`)}
+    />
+  );
+}
+
+function OrderDetails({
+  order,
+  placedWith,
+  onRefresh,
+}: {
+  order: Order;
+  placedWith?: string;
+  onRefresh: () => unknown;
+}): ReactNode {
+  const restaurant = useRestaurantQuery(order.restaurantId).data;
+  const number = String(order.number);
+  const aside = (
+    <>
+      <DeliverTo restaurant={restaurant} />
+      {order.status !== 'cancelled' && <Estimate orders={[order.lines.map(expectedAmount)]} />}
+      <CancelSlab order={order} />
+    </>
+  );
+  return (
+    <Slabs aside={aside} onRefresh={onRefresh}>
+      <Slab>
+        {order.lines.map((line) => (
+          <OrderLineRow key={line.id} line={line} />
+        ))}
+      </Slab>
+      <Slab>
+        <Fact
+          icon="pricetag-outline"
+          label="Order number"
+          value={number}
+          mark="copy-outline"
+          onPress={() => copy('Order number', number)}
+        />
+        {placedWith?.split(',').map((id) => (
+          <PlacedWith key={id} id={id} />
+        ))}
+      </Slab>
+    </Slabs>
+  );
+}
+
+export function OrderScreen(): ReactNode {
+  const { id, with: placedWith } = useLocalSearchParams<{ id: string; with?: string }>();
+  const query = useOrderQuery(id, usePolling());
+  useRefetchOnReturn(query.refetch);
+  const order = query.currentData;
+
+  return (
+    <Screen
+      back
+      title={order ? formatDay(order.deliveryDate) : 'Order'}
+      action={order && <Tag {...statusWords(order)} />}
+      header={order && <Timeline steps={stepsOf(order)} />}
+      updatedAt={query.fulfilledTimeStamp}
+    >
+      <Loaded query={query} what="this order" skeleton={<RowsSkeleton slabs={[2, 1, 1]} />}>
+        {(found) => (
+          <OrderDetails order={found} placedWith={placedWith} onRefresh={query.refetch} />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Role } from '@tidecall/domain/schemas/accounts';
+import type { Href } from 'expo-router';
+import type { IconName } from '@/components/icon';
+import type { Stage } from '@/features/session/session-slice';
+
+type Outlined<Name> = Name extends `${infer Solid}-outline` ? Solid : never;
+
+export interface Tab {
+  /** Its file under `app/(tabs)`. */
+  route: string;
+  href: Href & string;
+  name: string;
+  icon: Outlined<IconName>;
+  roles: readonly Stage[];
+}
+
+const MEMBERS: readonly Role[] = ['buyer', 'harvester', 'operator'];
+const NEWCOMERS: readonly Stage[] = ['unnamed', 'waiting', 'setup'];
+
+/** In the order shown. A role's first tab is its home. */
+export const TABS: readonly Tab[] = [
+  {
+    route: '(buyer)/availability',
+    href: '/availability',
+    name: 'Availability',
+    icon: 'fish',
+    roles: ['buyer'],
+  },
+  { route: '(buyer)/cart', href: '/cart', name: 'Cart', icon: 'basket', roles: ['buyer'] },
+  { route: 'settings', href: '/settings', name: 'Settings', icon: 'settings', roles: MEMBERS },
+];
+
+/** Who may open each other file under `app`. Anyone else is sent home. */
+export const PAGES: Record<string, readonly Stage[]> = {
+  '(tabs)': MEMBERS,
+
+  '(newcomer)/welcome': NEWCOMERS,
+  '(newcomer)/waiting': ['waiting'],
+  '(newcomer)/setup': ['setup'],
+  account: NEWCOMERS,
+
+  '(buyer)/listing/[id]': ['buyer'],
+  '(buyer)/restaurant': ['buyer'],
+  'order/[id]': ['buyer'],
+};
+
+export function tabsOf(stage: Stage): Tab[] {
+  return TABS.filter(({ roles }) => roles.includes(stage));
+}
+
+const FIRST_STEPS: Partial<Record<Stage, Href>> = {
+  unnamed: '/welcome',
+  waiting: '/waiting',
+  setup: '/setup',
+};
+
+export function homeOf(stage: Stage): Href {
+  return tabsOf(stage)[0]?.href ?? FIRST_STEPS[stage] ?? '/sign-in';
+}

@@ -1,0 +1,48 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { SheetHost } from '@/components/sheet-frame';
+import { ToastHost } from '@/components/toast-host';
+import { SchemeProvider } from '@/features/settings/ui/components/scheme-provider';
+import { loadFonts } from '@/services/fonts';
+import { enableSpaceKey } from '@/services/space-key';
+import { followDevice } from '@/store/device-events';
+import { restore } from '@/store/restore';
+import { store } from '@/store/store';
+import { PageStack } from './page-stack';
+import { SessionGate } from './session-gate';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function AppRoot(): ReactNode {
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    void Promise.all([restore(), loadFonts()]).finally(() => {
+      setReady(true);
+      SplashScreen.hide();
+    });
+    enableSpaceKey();
+    return followDevice();
+  }, []);
+
+  if (!ready) return null;
+  return (
+    <Provider store={store}>
+      <SchemeProvider>
+        <SheetHost>
+          <SafeAreaView edges={['left', 'right']} style={styles.app}>
+            <SessionGate>
+              <PageStack />
+            </SessionGate>
+          </SafeAreaView>
+        </SheetHost>
+        <ToastHost />
+      </SchemeProvider>
+    </Provider>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

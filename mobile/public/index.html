@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      /* A covered screen keeps its layout, and so its scroll position, but takes no focus. */
+      [aria-hidden='true'] :is(main, nav) {
+        visibility: hidden;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Tidecall needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
