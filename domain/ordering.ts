@@ -17,6 +17,7 @@ export interface LineFault {
 
 export const ORDERING_CLOSED = 'Ordering for this item has closed.';
 export const NO_LONGER_OFFERED = 'This item is no longer available.';
+export const ORDERING_PAUSED = 'Ordering is paused for your restaurant. Please contact us.';
 
 export function remainingQty(offer: Offer): number {
   return subtractQty(offer.estQty, offer.reservedQty);

@@ -6,7 +6,11 @@ import { isExactQty } from '../quantity';
 // The C0 and C1 controls, less the tab and line breaks that a note may hold.
 const CONTROLS = /[^\t\n\r -~\u00a0-\uffff]/g;
 
-export const idField = z.string('An id is needed.').min(1, 'An id is needed.').max(64);
+export const idField = z
+  .string('An id is needed.')
+  .overwrite((text) => text.replace(CONTROLS, ''))
+  .min(1, 'An id is needed.')
+  .max(64, 'An id has at most 64 characters.');
 
 /** One line of text. `missing` is the message for when it is left out. */
 export function nameField(missing: string): z.ZodString {

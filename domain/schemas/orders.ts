@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { idField, priceField, quantityField } from './fields';
 import { listingSchema } from './listings';
+import { pageQuerySchema } from './pages';
 
 export const orderLineSchema = listingSchema
   .pick({ species: true, category: true, form: true, unit: true, harvesterName: true })
@@ -57,3 +58,11 @@ export const checkoutSchema = z.object({
     .max(LIMITS.checkoutLines, 'A checkout can have at most 100 lines.'),
 });
 export type Checkout = z.output<typeof checkoutSchema>;
+
+export const orderQuerySchema = pageQuerySchema.extend({
+  /** By delivery day: `upcoming` soonest first, `past` latest first. */
+  view: z.enum(['upcoming', 'past'], 'The view must be upcoming or past.').optional(),
+  /** For operators: one restaurant's orders. */
+  restaurantId: idField.optional(),
+});
+export type OrderQuery = z.output<typeof orderQuerySchema>;
