@@ -1,0 +1,31 @@
+import { fastifyHelmet } from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+import type { Settings } from '../settings';
+
+export async function addSecurityHeaders(app: FastifyInstance, settings: Settings): Promise<void> {
+  // Over plain http, as on a LAN, these would break the app or fill its console with warnings.
+  const https = settings.publicUrl.startsWith('https:');
+
+  await app.register(fastifyHelmet, {
+    strictTransportSecurity: https,
+    crossOriginOpenerPolicy: https,
+    originAgentCluster: https,
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        scriptSrc: ["'self'"],
+        // react-native-web writes its styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        // A PDF is fetched with the session's token, and printed from a frame.
+        frameSrc: ['blob:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'self'"],
+        ...(https && { upgradeInsecureRequests: [] }),
+      },
+    },
+  });
+}

@@ -1,0 +1,23 @@
+import type { User } from '@tidecall/domain/schemas/accounts';
+import type { Context } from '../../context';
+import { transact } from '../../database/transact';
+import { closeRestaurant } from '../restaurants/close-restaurant';
+import { keepAnOperator } from './keep-an-operator';
+import { lockUser } from './queries';
+
+/** Sessions and notices go with the account. Orders, lots and invoices stay, as business records. */
+export function deleteAccount(context: Context, caller: User): Promise<void> {
+  return transact(context, async (tx) => {
+    const { db } = tx;
+    const { id, contact } = caller;
+    await db.updateTable('harvesters').set({ email: null }).where('email', '=', contact).execute();
+    await keepAnOperator(tx, id);
+    const { restaurantId } = await lockUser(tx, id);
+    if (restaurantId) await closeRestaurant(tx, restaurantId);
+
+    await db.deleteFrom('outbox').where('recipient', '=', contact).execute();
+    // The operators' notices of a role request hold the person's name and contact.
+    await db.deleteFrom('notices').where('recordId', '=', id).execute();
+    await db.deleteFrom('users').where('id', '=', id).execute();
+  });
+}

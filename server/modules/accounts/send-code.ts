@@ -1,0 +1,66 @@
+import { Refusal } from '@tidecall/domain/refusal';
+import type { CodeRequest } from '@tidecall/domain/schemas/accounts';
+import { CODE_TRIES, resendBar } from '@tidecall/domain/sign-in-rules';
+import type { Context } from '../../context';
+import { newId, toInstant } from '../../database/columns';
+import { transact, type Tx } from '../../database/transact';
+import { canReach, sendLetter } from '../notices/send-letter';
+import { codeLetter } from './news';
+import { hashCode, newCode } from './secrets';
+
+async function storeCode({ db, now }: Tx, contact: string, code: string): Promise<string> {
+  const unused = await db
+    .selectFrom('signInCodes')
+    .select(['id', 'createdAt', 'replaced'])
+    .where('contact', '=', contact)
+    .execute();
+  const bar = resendBar(
+    unused.map((row) => ({ sentAt: Date.parse(row.createdAt), replaced: row.replaced === 1 })),
+    now,
+  );
+  if (bar) throw new Refusal('too_often', bar);
+
+  const last = unused.find((row) => !row.replaced);
+  if (last) {
+    await db.updateTable('signInCodes').set({ replaced: 1 }).where('id', '=', last.id).execute();
+  }
+
+  const id = newId();
+  const codeHash = hashCode(id, code);
+  const stored = await db
+    .insertInto('signInCodes')
+    .values({
+      id,
+      contact,
+      codeHash,
+      triesLeft: CODE_TRIES,
+      replaced: 0,
+      createdAt: toInstant(now),
+    })
+    // A contact has one current code, so of two servers asked at once only one sends.
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!stored) throw new Refusal('too_often', 'A code is already on its way.');
+  return id;
+}
+
+/** Never looks at the accounts, so its answer cannot show whether one exists. */
+export async function sendCode(context: Context, { contact }: CodeRequest): Promise<void> {
+  if (!canReach(context, contact)) {
+    throw new Refusal('invalid', 'Sign in with an e-mail address.', { field: 'contact' });
+  }
+  const code = newCode();
+  const id = await transact(context, (tx) => storeCode(tx, contact, code));
+
+  // Not by the outbox, which would store the code in the clear.
+  try {
+    await sendLetter(context, contact, codeLetter(contact, code));
+  } catch (error) {
+    const reason = String(error).replaceAll(code, '[code]');
+    context.log.error({ reason }, 'A sign-in code was not sent');
+    // A code that never left must not make the person wait for the next.
+    await context.db.deleteFrom('signInCodes').where('id', '=', id).execute();
+    throw new Refusal('unavailable', "We couldn't send your code. Please try again in a moment.");
+  }
+}

@@ -1,0 +1,43 @@
+import {
+  harvesterChangeSchema,
+  harvesterSchema,
+  newHarvesterSchema,
+} from '@tidecall/domain/schemas/harvesters';
+import type { Context } from '../../context';
+import { idParams, listOf, type Api } from '../../http/api';
+import { addHarvester } from './add-harvester';
+import { changeHarvester } from './change-harvester';
+import { findHarvesters, getHarvester } from './queries';
+
+export function harvesterRoutes(api: Api, context: Context): void {
+  const response = { 200: harvesterSchema };
+
+  api.get('/harvesters', {
+    config: { access: ['operator'] },
+    schema: { summary: 'List the harvesters', response: { 200: listOf(harvesterSchema) } },
+    handler: async () => ({ items: await findHarvesters(context) }),
+  });
+
+  api.post('/harvesters', {
+    config: { access: ['operator'] },
+    schema: { summary: 'Add a harvester', body: newHarvesterSchema, response },
+    handler: ({ body }) => addHarvester(context, body),
+  });
+
+  api.get('/harvesters/:id', {
+    config: { access: ['operator'] },
+    schema: { summary: 'Read a harvester', params: idParams, response },
+    handler: ({ params }) => getHarvester(context, params.id),
+  });
+
+  api.patch('/harvesters/:id', {
+    config: { access: ['operator'] },
+    schema: {
+      summary: 'Change a harvester. Unvetting withdraws their listings from today on',
+      params: idParams,
+      body: harvesterChangeSchema,
+      response,
+    },
+    handler: ({ params, body }) => changeHarvester(context, params.id, body),
+  });
+}

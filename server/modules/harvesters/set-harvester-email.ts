@@ -1,0 +1,46 @@
+import type { User } from '@tidecall/domain/schemas/accounts';
+import type { HarvesterRow } from '../../database/tables/accounts';
+import type { Tx } from '../../database/transact';
+import { checkField } from '../../refuse';
+import { ensureUser } from '../accounts/ensure-user';
+import { saveUser } from '../accounts/queries';
+
+/** Whose the address already is, if it is not free. */
+async function holderOf({ db }: Tx, user: User): Promise<string | undefined> {
+  if (user.role === 'operator') return 'an operator';
+  if (user.harvesterId) return 'another harvester';
+  const billed = await db
+    .selectFrom('restaurants')
+    .select('id')
+    .where('billingEmail', '=', user.contact)
+    .where('closedAt', 'is', null)
+    .executeTakeFirst();
+  return user.restaurantId || billed ? 'a restaurant' : undefined;
+}
+
+/** Moves the harvester role from the old address, if any, to the new one, if any. */
+export async function setHarvesterEmail(
+  tx: Tx,
+  harvester: HarvesterRow,
+  email: string | null,
+): Promise<void> {
+  if (email === harvester.email) return;
+  await tx.db
+    .updateTable('users')
+    .set({ role: 'buyer', harvesterId: null })
+    .where('harvesterId', '=', harvester.id)
+    .execute();
+
+  if (email) {
+    const user = await ensureUser(tx, email);
+    const holder = await holderOf(tx, user);
+    checkField('email', holder && `That address belongs to ${holder}.`);
+    await saveUser(tx, user.id, {
+      role: 'harvester',
+      harvesterId: harvester.id,
+      requestedRole: null,
+      displayName: user.displayName ?? harvester.publicName,
+    });
+  }
+  await tx.db.updateTable('harvesters').set({ email }).where('id', '=', harvester.id).execute();
+}

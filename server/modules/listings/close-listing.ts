@@ -1,0 +1,33 @@
+import { Refusal } from '@tidecall/domain/refusal';
+import type { Listing } from '@tidecall/domain/schemas/listings';
+import type { Context } from '../../context';
+import { toInstant } from '../../database/columns';
+import { transact, type Tx } from '../../database/transact';
+import { requestHarvest } from '../harvest/request-harvest';
+import { getListing, lockListing } from './queries';
+import { touchWeeks } from './touch-weeks';
+
+/** Ends ordering on a locked, published listing, and combines its orders into one request. */
+export async function aggregate(tx: Tx, listing: Listing): Promise<void> {
+  const cutoffAt = toInstant(Math.min(Date.parse(listing.cutoffAt), tx.now));
+  await tx.db
+    .updateTable('listings')
+    .set({ status: 'closed', cutoffAt })
+    .where('id', '=', listing.id)
+    .execute();
+  await requestHarvest(tx, listing);
+  await touchWeeks(tx, [listing]);
+}
+
+/** Brings the cutoff forward to now. Closing twice changes nothing. */
+export function closeListing(context: Context, id: string): Promise<Listing> {
+  return transact(context, async (tx) => {
+    const listing = await lockListing(tx, id);
+    if (listing.status === 'closed') return listing;
+    if (listing.status !== 'published') {
+      throw new Refusal('conflict', 'Only a published listing can be closed.');
+    }
+    await aggregate(tx, listing);
+    return getListing(tx, id);
+  });
+}

@@ -1,0 +1,66 @@
+import { deliveryDayOf } from '@tidecall/domain/calendar';
+import { fromThousandths } from '@tidecall/domain/quantity';
+import type { Listing } from '@tidecall/domain/schemas/listings';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Context } from '../../context';
+import type { Database, Filter, Tables } from '../../database/tables';
+import type { ListingRow } from '../../database/tables/listings';
+import type { Tx } from '../../database/transact';
+import { notFound } from '../../refuse';
+
+type Row = ListingRow & Pick<Listing, 'harvesterName'>;
+
+function selectListings(
+  db: Database,
+  filter: Filter<'listings'>,
+): SelectQueryBuilder<Tables, 'listings' | 'harvesters', Row> {
+  return db
+    .selectFrom('listings')
+    .where(filter)
+    .innerJoin('harvesters', 'harvesters.id', 'listings.harvesterId')
+    .selectAll('listings')
+    .select('harvesters.publicName as harvesterName');
+}
+
+function toListing({ publishedAt, ...row }: Row): Listing {
+  return {
+    ...row,
+    increment: fromThousandths(row.increment),
+    estQty: fromThousandths(row.estQty),
+    reservedQty: fromThousandths(row.reservedQty),
+    deliveryDate: deliveryDayOf(row.harvestDay),
+  };
+}
+
+/** Closing soonest first. */
+export async function findListings(
+  { db }: Context,
+  filter: Filter<'listings'>,
+): Promise<Listing[]> {
+  const rows = await selectListings(db, filter)
+    .orderBy('listings.cutoffAt')
+    .orderBy('listings.id')
+    .execute();
+  return rows.map(toListing);
+}
+
+export async function getListing(context: Context, id: string): Promise<Listing> {
+  const [listing] = await findListings(context, (eb) => eb('listings.id', '=', id));
+  if (!listing) throw notFound('listing');
+  return listing;
+}
+
+/** A listing's lock also covers its order lines, its request and its lot. */
+export async function lockListings({ db }: Tx, filter: Filter<'listings'>): Promise<Listing[]> {
+  const rows = await selectListings(db, filter)
+    .orderBy('listings.id')
+    .forNoKeyUpdate('listings')
+    .execute();
+  return rows.map(toListing);
+}
+
+export async function lockListing(tx: Tx, id: string): Promise<Listing> {
+  const [listing] = await lockListings(tx, (eb) => eb('listings.id', '=', id));
+  if (!listing) throw notFound('listing');
+  return listing;
+}

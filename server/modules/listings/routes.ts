@@ -1,0 +1,77 @@
+import { dayOf, weekOf } from '@tidecall/domain/calendar';
+import { dayField } from '@tidecall/domain/schemas/fields';
+import {
+  listingChangeSchema,
+  listingSchema,
+  newListingSchema,
+  weekSchema,
+} from '@tidecall/domain/schemas/listings';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { idParams, listOf, type Api } from '../../http/api';
+import { sendPrepared } from '../../http/prepared-json';
+import { addListing } from './add-listing';
+import { changeListing } from './change-listing';
+import { closeListing } from './close-listing';
+import { listOpenListings } from './list-open-listings';
+import { readListing } from './read-listing';
+import { createWeekCache } from './week-cache';
+import { withdrawListing } from './withdraw-listing';
+
+export function listingRoutes(api: Api, context: Context): void {
+  const response = { 200: listingSchema };
+  const cachedWeek = createWeekCache(context);
+
+  api.get('/listings', {
+    config: { access: ['buyer', 'operator'] },
+    schema: {
+      summary: "List a week's listings. Answers 304 to a matching If-None-Match",
+      querystring: z.object({ week: dayField.optional() }),
+      response: { 200: weekSchema },
+    },
+    async handler({ user, query }, reply) {
+      const weekStart = weekOf(query.week ?? dayOf(context.clock.now()));
+      sendPrepared(reply, await cachedWeek(user.role, weekStart));
+      return reply;
+    },
+  });
+
+  api.get('/me/listings', {
+    config: { access: ['harvester'] },
+    schema: {
+      summary: 'List your listings that are still taking orders',
+      response: { 200: listOf(listingSchema) },
+    },
+    handler: async ({ user }) => ({ items: await listOpenListings(context, user) }),
+  });
+
+  api.post('/listings', {
+    config: { access: ['operator'] },
+    schema: { summary: 'Add a listing', body: newListingSchema, response },
+    handler: ({ body }) => addListing(context, body),
+  });
+
+  api.get('/listings/:id', {
+    config: { access: ['buyer', 'operator'] },
+    schema: { summary: 'Read a listing', params: idParams, response },
+    handler: ({ user, params }) => readListing(context, user, params.id),
+  });
+
+  api.patch('/listings/:id', {
+    config: { access: ['operator'] },
+    schema: { summary: 'Change a listing', params: idParams, body: listingChangeSchema, response },
+    handler: ({ params, body }) => changeListing(context, params.id, body),
+  });
+
+  api.post('/listings/:id/withdraw', {
+    config: { access: ['operator'] },
+    schema: { summary: 'Withdraw a listing and tell those affected', params: idParams, response },
+    handler: ({ params }) => withdrawListing(context, params.id),
+  });
+
+  api.post('/listings/:id/close', {
+    config: { access: ['operator'] },
+    schema: { summary: 'Close a listing now and aggregate it', params: idParams, response },
+    handler: ({ params }) => closeListing(context, params.id),
+  });
+}

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+/** What a mail or text message says, before it is laid out for either. */
+export const letterSchema = z.object({
+  subject: z.string(),
+  message: z.string(),
+  /** Shown large: a code, or the one number that matters. */
+  figure: z.string().optional(),
+  facts: z.array(z.object({ label: z.string(), value: z.string() })).optional(),
+  /** `path` is an address in the app. */
+  link: z.object({ label: z.string(), path: z.string() }),
+});
+export type Letter = z.output<typeof letterSchema>;

@@ -1,0 +1,72 @@
+import { fromThousandths } from '@tidecall/domain/quantity';
+import type { Order, OrderLine } from '@tidecall/domain/schemas/orders';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Context } from '../../context';
+import { optionalQty, type Instant } from '../../database/columns';
+import type { Database, Filter, Tables } from '../../database/tables';
+import type { OrderLineRow, OrderRow } from '../../database/tables/orders';
+import { groupBy } from '../../group-by';
+import { notFound } from '../../refuse';
+
+type Head = OrderRow & Pick<Order, 'restaurantName'>;
+type Line = OrderLineRow & OrderLine & { cutoffAt: Instant };
+
+export function selectOrders(
+  db: Database,
+  filter: Filter<'orders'>,
+): SelectQueryBuilder<Tables, 'orders' | 'restaurants', Head> {
+  return db
+    .selectFrom('orders')
+    .where(filter)
+    .innerJoin('restaurants', 'restaurants.id', 'orders.restaurantId')
+    .selectAll('orders')
+    .select('restaurants.name as restaurantName');
+}
+
+function toLine({ position, queuePlace, cutoffAt, ...line }: Line): OrderLine {
+  return {
+    ...line,
+    requestedQty: fromThousandths(line.requestedQty),
+    confirmedQty: optionalQty(line.confirmedQty),
+    deliveredQty: optionalQty(line.deliveredQty),
+  };
+}
+
+function toOrder({ upcoming, checkoutKey, cartHash, ...head }: Head, lines: Line[]): Order {
+  const live = lines.filter((line) => line.shortfall !== 'withdrawn');
+  const cutoffs = (live.length > 0 ? live : lines).map((line) => line.cutoffAt);
+  return { ...head, cutoffAt: cutoffs.reduce((a, b) => (a < b ? a : b)), lines: lines.map(toLine) };
+}
+
+/** Completes orders with their lines, in one query for them all. */
+export async function withLines({ db }: Context, heads: Head[]): Promise<Order[]> {
+  if (heads.length === 0) return [];
+  const ids = heads.map((head) => head.id);
+  const lines = await db
+    .selectFrom('orderLines')
+    .innerJoin('listings', 'listings.id', 'orderLines.listingId')
+    .innerJoin('harvesters', 'harvesters.id', 'listings.harvesterId')
+    .selectAll('orderLines')
+    .select(['listings.category', 'listings.form', 'listings.cutoffAt'])
+    .select('harvesters.publicName as harvesterName')
+    .where('orderLines.orderId', 'in', ids)
+    .orderBy('orderLines.orderId')
+    .orderBy('orderLines.position')
+    .execute();
+  const linesOf = groupBy(lines, (line) => line.orderId);
+  return heads.map((head) => toOrder(head, linesOf.get(head.id) ?? []));
+}
+
+/** In the order that they were placed. For a bounded set: a growing list uses `readPage`. */
+export async function findOrders(context: Context, filter: Filter<'orders'>): Promise<Order[]> {
+  const heads = await selectOrders(context.db, filter).execute();
+  // Sorted here, since asking the database would tempt it to the wrong index.
+  heads.sort((a, b) => a.number - b.number);
+  return withLines(context, heads);
+}
+
+export async function getOrder(context: Context, id: string): Promise<Order> {
+  const [order] = await findOrders(context, (eb) => eb('orders.id', '=', id));
+  if (!order) throw notFound('order');
+  return order;
+}

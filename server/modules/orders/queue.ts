@@ -1,0 +1,58 @@
+import { fromThousandths } from '@tidecall/domain/quantity';
+import type { Order, OrderLine } from '@tidecall/domain/schemas/orders';
+import type { Context } from '../../context';
+import { batches } from '../../database/batches';
+import { optionalQty } from '../../database/columns';
+import type { OrderLineRow } from '../../database/tables/orders';
+import type { Tx } from '../../database/transact';
+
+/** An order line as its listing sees it. */
+export type QueuedLine = Pick<
+  OrderLine,
+  'id' | 'orderId' | 'requestedQty' | 'confirmedQty' | 'deliveredQty' | 'shortfall' | 'lotId'
+> &
+  Pick<Order, 'restaurantId' | 'deliveryDate'> & { orderNumber: number };
+
+/** A listing's lines on orders that are not cancelled, first placed first. */
+export async function readQueue({ db }: Context, listingId: string): Promise<QueuedLine[]> {
+  const rows = await db
+    .selectFrom('orderLines')
+    .innerJoin('orders', 'orders.id', 'orderLines.orderId')
+    .select(['orderLines.id', 'orderId', 'shortfall', 'lotId'])
+    .select(['requestedQty', 'confirmedQty', 'deliveredQty'])
+    .select(['restaurantId', 'deliveryDate', 'orders.number as orderNumber'])
+    .where('listingId', '=', listingId)
+    .where('orders.status', '!=', 'cancelled')
+    .orderBy('queuePlace')
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    requestedQty: fromThousandths(row.requestedQty),
+    confirmedQty: optionalQty(row.confirmedQty),
+    deliveredQty: optionalQty(row.deliveredQty),
+  }));
+}
+
+/** Makes the same change to each line. Follow it with `settleOrders`. */
+export async function saveLines(
+  { db }: Tx,
+  lines: readonly { id: string }[],
+  change: Partial<OrderLineRow>,
+): Promise<void> {
+  for (const ids of batches(lines.map((line) => line.id))) {
+    await db.updateTable('orderLines').set(change).where('id', 'in', ids).execute();
+  }
+}
+
+/** For work that would otherwise lock orders out of turn: listing by listing, or after a counter. */
+export async function lockOrdersOn({ db }: Tx, listings: readonly { id: string }[]): Promise<void> {
+  if (listings.length === 0) return;
+  const ids = listings.map((listing) => listing.id);
+  await db
+    .selectFrom('orders')
+    .select('id')
+    .where('id', 'in', db.selectFrom('orderLines').select('orderId').where('listingId', 'in', ids))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}

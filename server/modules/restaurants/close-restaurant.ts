@@ -1,0 +1,28 @@
+import { Refusal } from '@tidecall/domain/refusal';
+import { toInstant } from '../../database/columns';
+import type { Tx } from '../../database/transact';
+import { lockRestaurant } from './queries';
+
+/** For an owner who is leaving. Refused while the restaurant has business open. */
+export async function closeRestaurant(tx: Tx, id: string): Promise<void> {
+  await lockRestaurant(tx, id);
+  const order = await tx.db
+    .selectFrom('orders')
+    .select('number')
+    .where('restaurantId', '=', id)
+    .where('upcoming', '=', 1)
+    .limit(1)
+    .executeTakeFirst();
+  if (order) {
+    throw new Refusal(
+      'conflict',
+      `Order ${order.number} is still open. You can delete your account once it is delivered or cancelled.`,
+    );
+  }
+
+  await tx.db
+    .updateTable('restaurants')
+    .set({ closedAt: toInstant(tx.now), orderingPaused: 1, phone: null, deliveryNotes: null })
+    .where('id', '=', id)
+    .execute();
+}
