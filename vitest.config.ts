@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  cacheDir: '.cache/vitest',
+  test: {
+    include: ['{domain,server,dev,scripts}/**/*.test.ts', 'test/api/**/*.test.ts'],
+    // Each test builds a server and a database of its own, so files can share their modules.
+    isolate: false,
+    testTimeout: 30_000,
+    // Far from Vancouver, so that code which asks the machine for its zone fails.
+    env: { TZ: 'Pacific/Auckland' },
+  },
+});
