@@ -1,6 +1,6 @@
-import { once } from 'node:events';
 import { simpleParser, type Attachment } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { listenOnLoopback } from './listen-on-loopback';
 
 export interface ReceivedMail {
   to: string;
@@ -34,13 +34,9 @@ export async function startMailbox(onMail: (mail: ReceivedMail) => void): Promis
   });
   smtp.on('error', (error) => console.error(`Mailbox: ${error.message}`));
 
-  const socket = smtp.listen(0, '127.0.0.1');
-  await once(socket, 'listening');
-  const address = socket.address();
-  if (typeof address !== 'object' || !address) throw new Error('The mailbox has no port.');
-
+  const port = await listenOnLoopback(smtp.server);
   return {
-    url: `smtp://127.0.0.1:${address.port}`,
+    url: `smtp://127.0.0.1:${port}`,
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }

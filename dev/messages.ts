@@ -36,6 +36,6 @@ export function signInCodeOf({ subject, text }: Message): string | undefined {
   return /\bcode\b/i.test(headline) ? CODE.exec(headline)?.[0] : undefined;
 }
 
-export function signInLinkOf({ text }: Message): string | undefined {
+export function signInLinkOf({ text }: Pick<Message, 'text'>): string | undefined {
   return /https?:\/\/\S+\/sign-in#\S+/.exec(text)?.[0];
 }

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, readFileSync } from 'node:fs';
-import { version } from '../package.json';
+import manifest from '../package.json' with { type: 'json' };
 import { fromRoot } from './paths';
 import { runTool, type ToolOptions } from './run-tool';
 
@@ -37,7 +37,7 @@ export function expoOptions(settings: AppSettings): ToolOptions {
 function cacheFolder(settings: AppSettings): string {
   const config = createHash('sha256')
     .update(readFileSync(fromRoot('mobile/app.config.ts')))
-    .update(JSON.stringify([version, settings.TIDECALL_API_URL]))
+    .update(JSON.stringify([manifest.version, settings.TIDECALL_API_URL]))
     .digest('hex');
   const folder = fromRoot('.cache/metro', config.slice(0, 8));
   mkdirSync(folder, { recursive: true });
