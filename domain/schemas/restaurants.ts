@@ -35,10 +35,17 @@ const restaurantFields = z.object({
   phone: optionalPhoneField.optional(),
 });
 
-export const newRestaurantSchema = restaurantFields.superRefine(({ postalCode, area }, context) => {
-  const message = areaProblem(postalCode, area);
-  if (message) context.addIssue({ code: 'custom', path: ['postalCode'], message });
-});
+export const newRestaurantSchema = restaurantFields.superRefine(
+  ({ postalCode, area }, context) => {
+    const message = areaProblem(postalCode, area);
+    if (message) context.addIssue({ code: 'custom', path: ['postalCode'], message });
+  },
+  // No one should fill in the rest of the form only to learn that we don't deliver to them.
+  {
+    when: ({ issues }) =>
+      issues.every(({ path }) => path?.[0] && path[0] !== 'postalCode' && path[0] !== 'area'),
+  },
+);
 export type NewRestaurant = z.output<typeof newRestaurantSchema>;
 
 /** The area is checked once the change is laid over the stored restaurant. */

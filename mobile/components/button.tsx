@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CONTROL, RADIUS, SPACE, TARGET, type Colour } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-theme';
+import { useWidthOf } from '@/hooks/use-width';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touch, type TouchProps } from './touch';
@@ -40,6 +41,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactNode {
   const palette = usePalette();
+  const roomy = useWidthOf('phone');
   const { ink, ground } = disabled ? ({ ink: 'muted', ground: 'line' } as const) : KINDS[kind];
   return (
     <Touch
@@ -53,7 +55,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} colour={ink} />
       )}
-      <Text variant="lead" colour={ink} style={styles.label}>
+      <Text variant={roomy ? 'lead' : 'strong'} colour={ink} style={styles.label}>
         {label}
       </Text>
     </Touch>

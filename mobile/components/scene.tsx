@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-theme';
+import { useWidthOf } from '@/hooks/use-width';
 import { Drawing } from './drawing';
 import { Column } from './layout';
 import { PullToRefresh } from './pull-to-refresh';
@@ -20,10 +21,11 @@ interface Props {
 /** What stands where there is nothing to list: a picture, a sentence and the next step. */
 export function Scene({ picture, title, message, children }: Props): ReactNode {
   const { brandTint, brand, water, slab, add } = usePalette();
+  const roomy = useWidthOf('phone');
   const colours = { disc: brandTint, ink: brand, water, paper: slab, accent: add };
   return (
     <Column gap="l" style={styles.scene}>
-      <Drawing picture={scenePicture(picture, colours)} size={160} />
+      <Drawing picture={scenePicture(picture, colours)} size={roomy ? 160 : 112} />
       <Column gap="s" style={styles.words}>
         <Heading variant="heading" style={styles.centred}>
           {title}

@@ -55,8 +55,8 @@ export function ToastHost(): ReactNode {
 
 const styles = StyleSheet.create({
   bubble: {
-    maxWidth: 520,
-    marginHorizontal: SPACE.l,
+    width: '94%',
+    maxWidth: 440,
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.m,
     borderRadius: RADIUS.well,

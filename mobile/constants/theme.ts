@@ -6,8 +6,6 @@ const SHARED = {
   urgent: '#C62828',
   add: '#FFED32',
   onAdd: '#1B1B1C',
-  /** Over a species' tint, which is light in both themes. */
-  onTint: '#1B1B1C',
   scrim: 'rgba(0, 0, 0, 0.55)',
   clear: 'transparent',
 };

@@ -14,7 +14,7 @@ import { SUPPLY_COLOURS, supplyWords, UnitPrice } from './listing-figures';
 import { ListingPicture } from './listing-picture';
 import { QUICK_ADD_WIDTH, QuickAddButton } from './quick-add-button';
 
-export const CARD_PICTURE_HEIGHT = 132;
+export const CARD_PICTURE_HEIGHT = 128;
 
 interface Props {
   listing: Listing;
@@ -73,11 +73,7 @@ export const ListingCard = memo(function ListingCard({
           </Text>
         </View>
       </Touch>
-      <FavouriteButton
-        species={listing.species}
-        colour={open ? 'onTint' : 'text'}
-        style={styles.heart}
-      />
+      <FavouriteButton species={listing.species} colour="muted" style={styles.heart} />
       {open && <QuickAddButton listing={listing} onPress={() => onAdd(listing.id)} />}
     </View>
   );
@@ -86,9 +82,9 @@ export const ListingCard = memo(function ListingCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, marginHorizontal: SPACE.m / 2, marginBottom: 20 },
   body: { flexGrow: 1, borderRadius: RADIUS.chip },
-  name: { marginTop: SPACE.s },
+  name: { marginTop: SPACE.s, marginRight: SPACE.xl + SPACE.xs },
   details: { flexGrow: 1, marginBottom: SPACE.xs },
   figures: { minHeight: TARGET, justifyContent: 'center' },
   besideButton: { paddingRight: QUICK_ADD_WIDTH },
-  heart: { position: 'absolute', right: -SPACE.xs, top: CARD_PICTURE_HEIGHT - TARGET + SPACE.xs },
+  heart: { position: 'absolute', right: -SPACE.m / 2, top: CARD_PICTURE_HEIGHT - SPACE.xs },
 });

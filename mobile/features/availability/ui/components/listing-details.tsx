@@ -120,4 +120,4 @@ export function ListingDetails({
   );
 }
 
-const styles = StyleSheet.create({ stepper: { width: 172, minHeight: CONTROL } });
+const styles = StyleSheet.create({ stepper: { width: '48%', minWidth: 148, minHeight: CONTROL } });

@@ -91,7 +91,7 @@ export function ListingGrid({
           <Scene
             picture="net"
             title="Nothing matches"
-            message="Try another word, or take a filter off."
+            message="Try another word, or fewer filters."
           >
             <Button label="Clear filters" onPress={() => onChangeFilters(NO_FILTERS)} />
           </Scene>

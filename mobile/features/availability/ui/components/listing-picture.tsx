@@ -28,7 +28,7 @@ export function ListingPicture({ listing, supply, height }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: '100%', padding: SPACE.xs, paddingTop: SPACE.xl, borderRadius: RADIUS.well },
+  tile: { width: '100%', padding: SPACE.xs, paddingTop: 28, borderRadius: RADIUS.well },
   faded: { opacity: 0.4 },
   tag: { position: 'absolute', top: 6, left: 6, maxWidth: '94%', borderRadius: RADIUS.well - 6 },
 });

@@ -54,7 +54,7 @@ export function CartScreen(): ReactNode {
         <Banner
           tone="brand"
           icon="calendar-outline"
-          message={`This makes ${deliveries.length} orders, one for each delivery day.`}
+          message={`${deliveries.length} orders, one for each delivery day.`}
         />
       )}
     </>

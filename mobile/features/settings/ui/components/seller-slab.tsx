@@ -10,14 +10,12 @@ export function SellerSlab(): ReactNode {
   if (!seller) return null;
   return (
     <Slab>
-      <Heading>Questions?</Heading>
-      <Fact
-        icon="storefront-outline"
-        label={seller.address ?? 'This market is run by'}
-        value={seller.name}
-      />
+      <Heading>{`Contact ${seller.name}`}</Heading>
       <ContactFact contact={seller.phone} />
       <ContactFact contact={seller.email} />
+      {seller.address !== null && (
+        <Fact icon="storefront-outline" label="Address" value={seller.address} />
+      )}
     </Slab>
   );
 }

@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '@/components/badge';
@@ -20,10 +20,14 @@ export function TabLinks({ tabs, rail }: { tabs: readonly Tab[]; rail?: boolean 
   const badges = useTabBadges();
   const { top, bottom } = useSafeAreaInsets();
 
+  // The rail also shows beside screens that lie over the tabs, and marks the one beneath.
+  const onTab = tabs.some(({ href }) => href === path);
+  const [current, setCurrent] = useState(path);
+  if (onTab && current !== path) setCurrent(path);
+
   const open = (href: Tab['href']): void => {
     tapFeedback();
-    // The rail also shows beside screens that lie over the tabs.
-    if (tabs.some((tab) => tab.href === path)) router.navigate(href);
+    if (onTab) router.navigate(href);
     else router.dismissTo(href);
   };
 
@@ -40,7 +44,7 @@ export function TabLinks({ tabs, rail }: { tabs: readonly Tab[]; rail?: boolean 
       )}
       <View role="tablist" style={rail ? styles.railTabs : styles.barTabs}>
         {tabs.map(({ href, name, icon }) => {
-          const selected = href === path;
+          const selected = href === current;
           const colour = selected ? 'brand' : 'muted';
           const count = badges[href] ?? 0;
           const [plain, bold] = rail
