@@ -1,3 +1,5 @@
+import { MINUTE } from '@tidecall/domain/calendar';
+import { CODE_MINUTES } from '@tidecall/domain/sign-in-rules';
 import pLimit from 'p-limit';
 import * as z from 'zod';
 import { recentMessages, signInLinkOf } from '../messages';
@@ -24,8 +26,9 @@ export function fetchSignInLink(apiUrl: string, email: string): Promise<string> 
 }
 
 function latestLink(email: string): string | undefined {
+  const validSince = Date.now() - CODE_MINUTES * MINUTE;
   return recentMessages()
-    .filter((message) => message.to === email)
+    .filter(({ to, receivedAt }) => to === email && receivedAt > validSince)
     .map(signInLinkOf)
     .find((link) => link !== undefined);
 }

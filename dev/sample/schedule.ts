@@ -1,5 +1,6 @@
 import {
   addDays,
+  DAY,
   dayOf,
   defaultCutoff,
   endOfDay,
@@ -29,8 +30,8 @@ export function scheduleOffers(now: number): DatedOffer[] {
 function dateThisWeek(offer: ThisWeekOffer, now: number): DatedOffer {
   const sunday = addDays(weekOf(dayOf(now)), 6);
   const cutoff = Math.min(roundCutoff(now, offer.closesIn), endOfDay(sunday));
-  const usualDay = addDays(dayOf(cutoff), 2);
-  return { ...offer, cutoff, harvestDay: usualDay < sunday ? usualDay : sunday };
+  const dayAfter = dayOf(cutoff + DAY - MINUTE);
+  return { ...offer, cutoff, harvestDay: dayAfter < sunday ? dayAfter : sunday };
 }
 
 /** By the weekend, the first harvests of next week would have closed under the default cutoff. */
@@ -40,8 +41,9 @@ function dateNextWeek(offer: NextWeekOffer, now: number): DatedOffer {
   return { ...offer, cutoff, harvestDay };
 }
 
-/** A time that an operator would pick: on the hour, or on five minutes when it is near. */
+/** A time that an operator would pick: midnight, the hour or five minutes, the nearer it is. */
 function roundCutoff(now: number, closesIn: number): number {
+  if (closesIn >= 2 * DAY) return endOfDay(dayOf(now + closesIn));
   const step = Math.abs(closesIn) < HOUR ? 5 * MINUTE : HOUR;
   return Math.ceil((now + closesIn) / step) * step;
 }

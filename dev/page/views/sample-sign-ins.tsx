@@ -24,8 +24,8 @@ export function SampleSignIns({ dev, problem }: { dev: DevSettings; problem?: st
             <PersonCard key={sample.role} {...sample} />
           ))}
           <p className="muted small">
-            A browser holds one sign-in at a time. To be two people, open this page in a private
-            window too.
+            A browser holds one sign-in, so the app asks before it switches. To be two people at
+            once, open this page in a private window too.
           </p>
         </>
       )}
