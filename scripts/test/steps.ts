@@ -45,7 +45,7 @@ function runJest({ report }: Scratch): Promise<void> {
 }
 
 function runVitest({ report }: Scratch): Promise<void> {
-  const reporters = ['--reporter=default', '--reporter=json'];
+  const reporters = ['--reporter=dot', '--reporter=json'];
   return runTool('vitest', ['run', ...reporters, `--outputFile.json=${report}`]);
 }
 
