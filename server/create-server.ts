@@ -25,7 +25,7 @@ export async function createServer(settings: Settings, parts: Parts): Promise<Fa
   });
   app.setErrorHandler(answerError);
   logCalls(app);
-  await addSecurityHeaders(app, settings);
+  addSecurityHeaders(app, settings);
 
   if (parts.webRoot) await serveWebApp(app, parts.webRoot);
   // Not awaited: routes are added when the server starts, so a caller can still watch `onRoute`.

@@ -1,12 +1,13 @@
-import { fastifyHelmet } from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 
-export async function addSecurityHeaders(app: FastifyInstance, settings: Settings): Promise<void> {
+export function addSecurityHeaders(app: FastifyInstance, settings: Settings): void {
   // Over plain http, as on a LAN, these would break the app or fill its console with warnings.
   const https = settings.publicUrl.startsWith('https:');
 
-  await app.register(fastifyHelmet, {
+  // Built once. Fastify's plugin builds it again for each call, a tenth of the cost of a poll.
+  const setHeaders = helmet({
     strictTransportSecurity: https,
     crossOriginOpenerPolicy: https,
     originAgentCluster: https,
@@ -27,5 +28,8 @@ export async function addSecurityHeaders(app: FastifyInstance, settings: Setting
         ...(https && { upgradeInsecureRequests: [] }),
       },
     },
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    setHeaders(request.raw, reply.raw, () => done());
   });
 }
