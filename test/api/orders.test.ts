@@ -19,9 +19,8 @@ test('cancelling releases the stock, once', async () => {
   const { id } = await order(buyer, [listing, 2]);
 
   const cancel = () => buyer.post(`/orders/${id}/cancel`);
-  for (const cancelled of await Promise.all([cancel(), cancel()])) {
-    expect(cancelled).toMatchObject({ status: 'cancelled', cancelledAt: START });
-  }
+  expect(await cancel()).toMatchObject({ status: 'cancelled', cancelledAt: START });
+  await expectRefused(cancel(), 409, 'This order is already cancelled.');
   expect((await listingNow(listing)).reservedQty).toBe(3);
 });
 

@@ -13,8 +13,8 @@ test('a submitted order left with nothing is cancelled, and both sides are told 
   const { buyer, harvester, publish, order, orderNow, withdraw } = await open();
   const listing = await publish();
   const placed = await order(buyer, [listing, 4]);
-  await withdraw(listing);
   expect(await withdraw(listing)).toMatchObject({ status: 'withdrawn', reservedQty: 0 });
+  await expectRefused(withdraw(listing), 409, /already withdrawn/);
 
   expect(await orderNow(placed)).toMatchObject({
     status: 'cancelled',

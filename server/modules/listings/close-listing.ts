@@ -19,7 +19,7 @@ export async function aggregate(tx: Tx, listing: Listing): Promise<void> {
   await touchWeeks(tx, [listing]);
 }
 
-/** Brings the cutoff forward to now. Closing twice changes nothing. */
+/** Brings the cutoff forward to now. One that the sweep has just closed is no mistake. */
 export function closeListing(context: Context, id: string): Promise<Listing> {
   return transact(context, async (tx) => {
     const listing = await lockListing(tx, id);

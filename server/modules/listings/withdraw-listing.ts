@@ -47,11 +47,12 @@ async function withdraw(tx: Tx, locked: Filter<'listings'>): Promise<number> {
   return listings.length;
 }
 
-/** Withdrawing twice changes nothing. */
 export function withdrawListing(context: Context, id: string): Promise<Listing> {
   return transact(context, async (tx) => {
     const listing = await lockListing(tx, id);
-    if (listing.status === 'withdrawn') return listing;
+    if (listing.status === 'withdrawn') {
+      throw new Refusal('conflict', 'This listing is already withdrawn.');
+    }
     if ((await withdraw(tx, (eb) => eb('listings.id', '=', id))) === 0) {
       throw new Refusal('conflict', 'A listing with a catch or a delivery cannot be withdrawn.');
     }

@@ -13,7 +13,6 @@ import { getOrder } from './queries';
 import { readOrder } from './read-order';
 import { releaseStock } from './stock';
 
-/** Cancelling twice changes nothing, so a retry after a time-out is safe. */
 export function cancelOrder(context: Context, user: User, id: string): Promise<Order> {
   return transact(context, async (tx) => {
     const listingIds = (await readOrder(tx, user, id)).lines.map((line) => line.listingId);
@@ -21,7 +20,6 @@ export function cancelOrder(context: Context, user: User, id: string): Promise<O
 
     // Read again under the locks, without which a cutoff or a withdrawal could still change it.
     const order = await getOrder(tx, id);
-    if (order.status === 'cancelled') return order;
     checkState(cancelBar(order, tx.now));
 
     await moveOrder(tx, order, 'cancelled');
