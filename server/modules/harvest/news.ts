@@ -1,7 +1,7 @@
 import { formatQty } from '@tidecall/domain/quantity';
 import { FAILURE_REASONS } from '@tidecall/domain/request-states';
 import type { HarvestRequest, RequestFailure } from '@tidecall/domain/schemas/harvest';
-import { formatDay, formatLongDay } from '@tidecall/domain/time-words';
+import { formatDay } from '@tidecall/domain/time-words';
 import { countOf } from '@tidecall/domain/words';
 import type { News } from '../notices/notify';
 
@@ -18,7 +18,7 @@ function toHarvester(request: HarvestRequest): Omit<News, 'subject' | 'message'>
     facts: [
       { label: 'Species', value: request.species },
       { label: 'Form', value: request.form },
-      { label: 'Harvest day', value: formatLongDay(request.harvestDay) },
+      { label: 'Harvest day', value: formatDay(request.harvestDay) },
       { label: 'Ordered by', value: countOf(request.restaurantCount, 'restaurant') },
     ],
   };
