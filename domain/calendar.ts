@@ -1,5 +1,5 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays as addDaysToDate } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 /** A day in Vancouver, as `2027-01-14`. Days compare and sort as text. */
@@ -14,17 +14,17 @@ export const DAY = 24 * HOUR;
 // phones still falls back to UTC−8 in winter, so nothing may ask the platform for Vancouver's time.
 const VANCOUVER_OFFSET = -7 * HOUR;
 
-/** A date whose fields read as a clock in Vancouver does, for date-fns to work on. */
-export function wallClock(instant: number): Date {
-  return new UTCDateMini(instant + VANCOUVER_OFFSET);
+/** The day on this machine's own calendar, for date-fns to work on. Noon exists in every zone. */
+export function asDate(day: Day): Date {
+  return new Date(`${day}T12:00:00`);
 }
 
-function dayOnWall(date: Date): Day {
-  return date.toISOString().slice(0, 10);
+export function asDay(date: Date): Day {
+  return formatISO(date, { representation: 'date' });
 }
 
 export function dayOf(instant: number): Day {
-  return dayOnWall(wallClock(instant));
+  return new Date(instant + VANCOUVER_OFFSET).toISOString().slice(0, 10);
 }
 
 export function startOfDay(day: Day): number {
@@ -37,7 +37,7 @@ export function endOfDay(day: Day): number {
 }
 
 export function addDays(day: Day, days: number): Day {
-  return dayOnWall(addDaysToDate(wallClock(startOfDay(day)), days));
+  return asDay(addDaysToDate(asDate(day), days));
 }
 
 export function daysBetween(from: Day, to: Day): number {
@@ -46,7 +46,7 @@ export function daysBetween(from: Day, to: Day): number {
 
 /** The Monday of the day's week. */
 export function weekOf(day: Day): Day {
-  return dayOnWall(startOfISOWeek(wallClock(startOfDay(day))));
+  return asDay(startOfISOWeek(asDate(day)));
 }
 
 export function defaultCutoff(harvestDay: Day): number {

@@ -1,8 +1,17 @@
 import { format } from 'date-fns/format';
-import { addDays, dayOf, daysBetween, MINUTE, startOfDay, wallClock, type Day } from './calendar';
+import {
+  addDays,
+  asDate,
+  dayOf,
+  daysBetween,
+  HOUR,
+  MINUTE,
+  startOfDay,
+  type Day,
+} from './calendar';
 
 function spell(day: Day, pattern: string): string {
-  return format(wallClock(startOfDay(day)), pattern);
+  return format(asDate(day), pattern);
 }
 
 /** "Sat" */
@@ -34,7 +43,10 @@ export function formatWeek(weekStart: Day): string {
 
 /** "6:40 am" */
 export function formatTime(instant: number): string {
-  return format(wallClock(instant), 'h:mm aaa');
+  const sinceMidnight = instant - startOfDay(dayOf(instant));
+  const hour = Math.floor(sinceMidnight / HOUR);
+  const minute = String(Math.floor((sinceMidnight % HOUR) / MINUTE)).padStart(2, '0');
+  return `${hour % 12 || 12}:${minute} ${hour < 12 ? 'am' : 'pm'}`;
 }
 
 /** "6:40 am", or "6:40 am on Sat, Jan 9" when that is not today */

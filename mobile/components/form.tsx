@@ -39,19 +39,21 @@ export function FormField<Values extends FieldValues, Output>({
 export function FormChoices<Values extends FieldValues, Output, T extends string>({
   control,
   name,
-  deps,
+  onChosen,
   ...props
 }: Bound<Values, Output> &
   Pick<ChoicesProps<T>, 'label' | 'options' | 'nameOf'> & {
-    /** Fields to check again when this one changes. */
-    deps?: Path<Values>[];
+    onChosen?: (option: T) => void;
   }): ReactNode {
-  const { field, fieldState } = useController({ control, name, rules: { deps } });
+  const { field, fieldState } = useController({ control, name });
   return (
     <Choices
       {...props}
       chosen={field.value}
-      onChoose={field.onChange}
+      onChoose={(option) => {
+        field.onChange(option);
+        onChosen?.(option);
+      }}
       error={fieldState.error?.message}
     />
   );

@@ -1,6 +1,9 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { ORDERING_PAUSED } from '@tidecall/domain/ordering';
 import { router } from 'expo-router';
 import { usePlaceOrdersMutation } from '@/features/orders/orders-api';
+import { useOwnRestaurant } from '@/features/restaurant/hooks/use-own-restaurant';
+import { useRefetchOnReturn } from '@/hooks/use-fresh';
 import { useOnline } from '@/hooks/use-online';
 import { isFailure } from '@/services/http';
 import { toast } from '@/services/toast';
@@ -23,6 +26,9 @@ export function useCheckout(lines: readonly ReviewedLine[]): Checkout {
   const dispatch = useStoreDispatch();
   const unanswered = useStored(selectUnanswered);
   const online = useOnline();
+  const restaurant = useOwnRestaurant();
+  useRefetchOnReturn(restaurant.refetch);
+  const paused = restaurant.currentData?.orderingPaused ? ORDERING_PAUSED : undefined;
   const [placeOrders, { isLoading: busy, error, originalArgs }] = usePlaceOrdersMutation();
 
   const asked = lines.map(({ line, qty }) => ({
@@ -68,7 +74,7 @@ export function useCheckout(lines: readonly ReviewedLine[]): Checkout {
     place,
     busy,
     inDoubt: unanswered !== null && !busy,
-    blocked: online ? faulty : "You're offline. Reconnect to place your order.",
+    blocked: online ? (paused ?? faulty) : "You're offline. Reconnect to place your order.",
     refusalOf: ({ listing }) => refused?.find(({ listingId }) => listingId === listing.id)?.message,
   };
 }

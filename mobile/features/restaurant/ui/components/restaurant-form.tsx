@@ -74,7 +74,7 @@ export function RestaurantForm({
           <FormChoices
             control={control}
             name="area"
-            deps={values.postalCode ? ['postalCode'] : []}
+            onChosen={() => values.postalCode && form.trigger('postalCode')}
             label="Area"
             options={AREAS}
             nameOf={(area) => AREA_NAMES[area]}
