@@ -12,7 +12,7 @@ const STYLES = {
     'margin:0 0 20px;padding:16px;border-radius:12px;background:#E1F0FF;color:#203686;font-size:32px;font-weight:700;text-align:center',
   facts:
     'width:100%;margin:0 0 20px;padding:8px 16px;border-radius:12px;background:#F2F4F7;font-size:14px',
-  label: 'width:40%;padding:6px 8px 6px 0;color:#63646E;font-weight:400;text-align:left',
+  label: 'min-width:4.5em;padding:6px 8px 6px 0;color:#63646E;font-weight:400;text-align:left',
   value: 'padding:6px 0;font-weight:600;text-align:right',
   button:
     'display:block;padding:14px;border-radius:12px;background:#203686;color:#FFFFFF;font-weight:600;text-align:center;text-decoration:none',
