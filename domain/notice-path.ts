@@ -12,3 +12,8 @@ const PATHS: Record<NoticeRecord['type'], (id: string) => string> = {
 export function noticePath(record: NoticeRecord | null): string {
   return record ? PATHS[record.type](record.id) : '/';
 }
+
+/** The link that leads from the card page back into the phone app. */
+export function invoiceAppLink(id: string): string {
+  return `tidecall:/${PATHS.invoice(id)}`;
+}

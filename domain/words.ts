@@ -12,3 +12,8 @@ export function plainWords(text: string): string[] {
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
 }
+
+/** Adds the full stop that a name like "Sideways Trap Co." or a typed reason may already have. */
+export function asSentence(text: string): string {
+  return /[.!?。]$/.test(text) ? text : `${text}.`;
+}

@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { pino } from 'pino';
 import type { Clock } from './adapters/clock';
 import type { MailSender } from './adapters/mail';
+import type { PaymentProcessor } from './adapters/payment-processor';
 import type { SmsSender } from './adapters/sms';
 import type { Database } from './database/tables';
 import type { Settings } from './settings';
@@ -14,6 +15,8 @@ export interface Parts {
   mail: MailSender;
   /** Without one, phone numbers cannot sign in. */
   sms: SmsSender | null;
+  /** Without one, invoices are paid to the seller directly. */
+  processor: PaymentProcessor | null;
   /** The folder of the built web app. Without one, only the API is served. */
   webRoot: string | null;
   /** Hears of each notice once it is committed, so that a push channel can announce it. */

@@ -1,4 +1,5 @@
 import { systemClock } from './adapters/clock';
+import { createHyperswitch } from './adapters/hyperswitch';
 import { loadSmsSender } from './adapters/sms';
 import { createSmtpSender } from './adapters/smtp';
 import { createContext, type Context, type Parts } from './context';
@@ -25,6 +26,7 @@ export async function serve(
     clock: systemClock,
     mail: createSmtpSender(settings.smtpUrl, settings.mailFrom),
     sms: smsModule && given.sms === undefined ? await loadSmsSender(smsModule) : null,
+    processor: settings.payment && createHyperswitch(settings.payment),
     webRoot: null,
     ...given,
     db: given.db ?? (await openDatabase(settings.databaseUrl)),

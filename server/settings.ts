@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 const text = z.string({ error: 'is required' });
 const email = text.toLowerCase().pipe(z.email('must be an e-mail address'));
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http(s):// address' });
 
 function wholeNumber(min: number, max: number): z.ZodCoercedNumber {
   const error = `must be a whole number from ${min} to ${max}`;
@@ -19,7 +20,7 @@ const proxy = z.union([
 const variables = z.object({
   HOST: text.default('127.0.0.1'),
   PORT: wholeNumber(0, 65535).default(4000),
-  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s):// address' }).optional(),
+  PUBLIC_URL: webAddress.optional(),
   DATABASE_URL: text
     .regex(/^sqlite:.+/, 'must be "sqlite:" and the path of a file')
     .default('sqlite:data/tidecall.db'),
@@ -39,6 +40,9 @@ const variables = z.object({
     .regex(/^\d{1,2}(\.\d{1,2})?$/, 'must be a percentage such as 5')
     .transform(Number)
     .default(5),
+  PAYMENT_URL: webAddress.optional(),
+  PAYMENT_API_KEY: text.optional(),
+  PAYMENT_WEBHOOK_KEY: text.optional(),
   RATE_LIMIT: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(600),
   SIGN_IN_RATE_LIMIT: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(20),
   TRUST_PROXY: text
@@ -55,7 +59,17 @@ const variables = z.object({
     .default('info'),
 });
 
-const settings = variables.transform((env) => ({
+const PAYMENT = ['PAYMENT_URL', 'PAYMENT_API_KEY', 'PAYMENT_WEBHOOK_KEY'] as const;
+
+const consistent = variables.superRefine((env, context) => {
+  if (!PAYMENT.some((name) => env[name])) return;
+  const message = 'is required with the other PAYMENT_ settings';
+  for (const name of PAYMENT) {
+    if (!env[name]) context.addIssue({ code: 'custom', path: [name], message });
+  }
+});
+
+const settings = consistent.transform((env) => ({
   host: env.HOST,
   port: env.PORT,
   publicUrl: env.PUBLIC_URL?.replace(/\/+$/, '') ?? addressOf(env.HOST, env.PORT),
@@ -72,6 +86,10 @@ const settings = variables.transform((env) => ({
     gstNumber: env.SELLER_GST_NUMBER ?? null,
   },
   gstPercent: env.GST_PERCENT,
+  payment:
+    env.PAYMENT_URL && env.PAYMENT_API_KEY && env.PAYMENT_WEBHOOK_KEY
+      ? { url: env.PAYMENT_URL, apiKey: env.PAYMENT_API_KEY, webhookKey: env.PAYMENT_WEBHOOK_KEY }
+      : null,
   rateLimit: env.RATE_LIMIT,
   signInRateLimit: env.SIGN_IN_RATE_LIMIT,
   trustedProxies: env.TRUST_PROXY ?? null,

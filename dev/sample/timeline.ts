@@ -16,6 +16,7 @@ export function createTimeline(db: Database, settings: Settings, now: number): T
     clock: { now: () => now },
     mail: createSmtpSender(settings.smtpUrl, settings.mailFrom),
     sms: null,
+    processor: null,
   });
   return { now, at: (instant) => ({ ...context, clock: { now: () => instant } }) };
 }

@@ -21,6 +21,13 @@ export function nameField(missing: string): z.ZodString {
     .max(LIMITS.nameLength, 'Keep this to 120 characters or fewer.');
 }
 
+/** One line that may be left out. A blank one is stored as null. */
+export const optionalNameField = z
+  .string('This must be text.')
+  .transform((text) => text.trim() || null)
+  .pipe(nameField('This must be text.').nullable())
+  .nullable();
+
 /** Free text that may be left out. A blank one is stored as null. */
 export const noteField = z
   .string('A note must be text.')

@@ -9,5 +9,7 @@ export const marketSchema = z.object({
     email: z.string().nullable(),
   }),
   gstPercent: z.number(),
+  /** Without a card processor, invoices are paid to the seller directly. */
+  takesCards: z.boolean(),
 });
 export type Market = z.output<typeof marketSchema>;

@@ -15,6 +15,7 @@ export const orderLineSchema = listingSchema
     deliveredQty: z.number().nullable(),
     unitPrice: z.int(),
     lotId: z.string().nullable(),
+    lotCode: z.string().nullable(),
     /** Why less is confirmed than was asked for. */
     shortfall: z.enum(['withdrawn', 'short_answer', 'short_catch']).nullable(),
   });
@@ -43,6 +44,9 @@ export const orderSchema = z.object({
   confirmedAt: z.iso.datetime().nullable(),
   deliveredAt: z.iso.datetime().nullable(),
   cancelledAt: z.iso.datetime().nullable(),
+  /** Its invoice, unless that is void. */
+  invoiceId: z.string().nullable(),
+  invoiceNumber: z.string().nullable(),
   lines: z.array(orderLineSchema),
 });
 export type Order = z.output<typeof orderSchema>;

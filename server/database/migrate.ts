@@ -4,6 +4,7 @@ import * as listings from './migrations/020-listings';
 import * as harvest from './migrations/030-harvest';
 import * as orders from './migrations/040-orders';
 import * as notices from './migrations/050-notices';
+import * as invoices from './migrations/060-invoices';
 import type { Database } from './tables';
 
 // Listed rather than read from their folder, so that they are part of the server's bundle.
@@ -13,6 +14,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '030-harvest': harvest,
   '040-orders': orders,
   '050-notices': notices,
+  '060-invoices': invoices,
 };
 
 /** Also refuses a database that holds a migration which this version does not know. */

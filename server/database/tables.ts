@@ -1,12 +1,13 @@
 import type { Expression, ExpressionBuilder, Kysely, SqlBool } from 'kysely';
 import type { AccountTables } from './tables/accounts';
 import type { HarvestTables } from './tables/harvest';
+import type { InvoiceTables } from './tables/invoices';
 import type { ListingTables } from './tables/listings';
 import type { NoticeTables } from './tables/notices';
 import type { OrderTables } from './tables/orders';
 
 export interface Tables
-  extends AccountTables, ListingTables, OrderTables, HarvestTables, NoticeTables {}
+  extends AccountTables, ListingTables, OrderTables, HarvestTables, InvoiceTables, NoticeTables {}
 
 export type Database = Kysely<Tables>;
 

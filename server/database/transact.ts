@@ -19,7 +19,7 @@ function isTx(context: Context): context is Tx {
  * The work must use `tx` alone: SQLite has one connection, and the outer `db` would wait forever.
  *
  * So that PostgreSQL never deadlocks, lock rows (`forNoKeyUpdate`) in this order, and several of
- * one table by id: harvester, user, restaurant, listings, orders, counters, weeks.
+ * one table by id: harvester, user, restaurant, listings, orders, invoices, counters, weeks.
  */
 export async function transact<Result>(
   context: Context,

@@ -1,5 +1,6 @@
 import type { Session, User } from '@tidecall/domain/schemas/accounts';
 import { onTestFinished } from 'vitest';
+import { createHyperswitch } from '../../server/adapters/hyperswitch';
 import type { Mail } from '../../server/adapters/mail';
 import type { Sms } from '../../server/adapters/sms';
 import { createContext, type Parts } from '../../server/context';
@@ -27,6 +28,7 @@ export async function startServer(options: ServerOptions = {}) {
     clock,
     mail,
     sms: options.withSms ? sms : null,
+    processor: settings.payment && createHyperswitch(settings.payment),
     webRoot: null,
     ...options.parts,
   };

@@ -6,7 +6,7 @@ import type { Api } from '../../http/api';
 
 const healthSchema = z.object({ status: z.literal('ok'), now: z.iso.datetime() });
 
-export function marketRoutes(api: Api, { db, clock, settings }: Context): void {
+export function marketRoutes(api: Api, { db, clock, settings, processor }: Context): void {
   api.get('/health', {
     config: { access: 'anyone' },
     schema: { summary: 'Check the server and its database', response: { 200: healthSchema } },
@@ -19,6 +19,10 @@ export function marketRoutes(api: Api, { db, clock, settings }: Context): void {
   api.get('/market', {
     config: { access: 'anyone' },
     schema: { summary: 'Read who runs the market', response: { 200: marketSchema } },
-    handler: async () => ({ seller: settings.seller, gstPercent: settings.gstPercent }),
+    handler: async () => ({
+      seller: settings.seller,
+      gstPercent: settings.gstPercent,
+      takesCards: Boolean(processor),
+    }),
   });
 }

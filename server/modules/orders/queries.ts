@@ -8,7 +8,7 @@ import type { OrderLineRow, OrderRow } from '../../database/tables/orders';
 import { groupBy } from '../../group-by';
 import { notFound } from '../../refuse';
 
-type Head = OrderRow & Pick<Order, 'restaurantName'>;
+type Head = OrderRow & Pick<Order, 'restaurantName' | 'invoiceId' | 'invoiceNumber'>;
 type Line = OrderLineRow & OrderLine & { cutoffAt: Instant };
 
 export function selectOrders(
@@ -20,7 +20,17 @@ export function selectOrders(
     .where(filter)
     .innerJoin('restaurants', 'restaurants.id', 'orders.restaurantId')
     .selectAll('orders')
-    .select('restaurants.name as restaurantName');
+    .select('restaurants.name as restaurantName')
+    .select((eb) => {
+      const invoice = eb
+        .selectFrom('invoices')
+        .whereRef('invoices.orderId', '=', 'orders.id')
+        .where('invoices.voidedAt', 'is', null);
+      return [
+        invoice.select('invoices.id').as('invoiceId'),
+        invoice.select('invoices.number').as('invoiceNumber'),
+      ];
+    });
 }
 
 function toLine({ position, queuePlace, cutoffAt, ...line }: Line): OrderLine {
@@ -46,9 +56,10 @@ export async function withLines({ db }: Context, heads: Head[]): Promise<Order[]
     .selectFrom('orderLines')
     .innerJoin('listings', 'listings.id', 'orderLines.listingId')
     .innerJoin('harvesters', 'harvesters.id', 'listings.harvesterId')
+    .leftJoin('lots', 'lots.id', 'orderLines.lotId')
     .selectAll('orderLines')
     .select(['listings.category', 'listings.form', 'listings.cutoffAt'])
-    .select('harvesters.publicName as harvesterName')
+    .select(['harvesters.publicName as harvesterName', 'lots.code as lotCode'])
     .where('orderLines.orderId', 'in', ids)
     .orderBy('orderLines.orderId')
     .orderBy('orderLines.position')
