@@ -1,0 +1,43 @@
+import type { Page } from '@tidecall/domain/schemas/pages';
+import type { Query } from '@/components/loaded';
+import type { Call } from '@/services/http';
+
+/** Where a page starts. The first has none. */
+export type Cursor = string | null;
+
+export interface Pages<T> {
+  pages: Page<T>[];
+}
+
+const PAGE_SIZE = 20;
+const FIRST_PAGE: Cursor = null;
+
+/** The `infiniteQueryOptions` of every list that grows without end. */
+export const BY_CURSOR = {
+  initialPageParam: FIRST_PAGE,
+  getNextPageParam: ({ nextCursor }: Page<unknown>): Cursor => nextCursor,
+};
+
+export function pageCall(url: string, cursor: Cursor, params?: object): Call {
+  return { url, params: { ...params, cursor, limit: PAGE_SIZE } };
+}
+
+export function itemsOf<T>(list?: Pages<T>): T[] {
+  return list?.pages.flatMap(({ items }) => items) ?? [];
+}
+
+/**
+ * A record's query, answered from a list wherever that has the newer copy. So a record that was
+ * only ever seen in a list opens at once, and offline too.
+ */
+export function orListed<T extends { id: string }>(
+  query: Query<T>,
+  id: string,
+  lists: Pick<Query<Pages<T>>, 'currentData' | 'fulfilledTimeStamp'>[],
+): Query<T> {
+  return lists.reduce<Query<T>>((best, { currentData, fulfilledTimeStamp = 0 }) => {
+    const listed = itemsOf(currentData).find((item) => item.id === id);
+    const newer = !best.currentData || fulfilledTimeStamp > (best.fulfilledTimeStamp ?? 0);
+    return listed && newer ? { ...best, currentData: listed, fulfilledTimeStamp } : best;
+  }, query);
+}
