@@ -13,6 +13,8 @@ export const DAY = 24 * HOUR;
 // British Columbia has kept UTC−7 all year since March 2026. The zone data in Node 20 and in older
 // phones still falls back to UTC−8 in winter, so nothing may ask the platform for Vancouver's time.
 const VANCOUVER_OFFSET = -7 * HOUR;
+/** The same offset by name, for native pickers. The zone database inverts its sign. */
+export const VANCOUVER_ZONE = 'Etc/GMT+7';
 
 /** The day on this machine's own calendar, for date-fns to work on. Noon exists in every zone. */
 export function asDate(day: Day): Date {

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { readPhone } from '../contact';
 import { LIMITS } from '../limits';
 import { isExactQty } from '../quantity';
+import type { Reading } from '../typed-number';
 
 // The C0 and C1 controls, less the tab and line breaks that a note may hold.
 const CONTROLS = /[^\t\n\r -~\u00a0-\uffff]/g;
@@ -45,6 +46,16 @@ export function readField<T>(
     const value = read(text);
     if (value !== undefined) return value;
     context.addIssue(problem);
+    return z.NEVER;
+  });
+}
+
+/** A form's text, with the value or the problem that `read` finds in it. */
+export function typedField<T>(read: (text: string) => Reading<T>): z.ZodType<T, string> {
+  return z.string().transform((text, context) => {
+    const reading = read(text);
+    if (reading.problem === undefined) return reading.value;
+    context.addIssue(reading.problem);
     return z.NEVER;
   });
 }

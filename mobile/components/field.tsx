@@ -10,10 +10,20 @@ export interface FieldProps extends InputProps {
   label: string;
   hint?: string;
   error?: string;
+  /** Stands at the end of the well. */
+  trailing?: ReactNode;
 }
 
 /** A text field whose label rests inside it, and floats up once there is something to label. */
-export function Field({ label, hint, error, onFocus, onBlur, ...props }: FieldProps): ReactNode {
+export function Field({
+  label,
+  hint,
+  error,
+  trailing,
+  onFocus,
+  onBlur,
+  ...props
+}: FieldProps): ReactNode {
   const [focused, setFocused] = useState(false);
   const floating = focused || Boolean(props.value);
   const paddingTop = 7 + TYPE.caption.lineHeight * useWindowDimensions().fontScale;
@@ -43,6 +53,7 @@ export function Field({ label, hint, error, onFocus, onBlur, ...props }: FieldPr
           }}
           style={[styles.input, { paddingTop }, props.multiline && styles.multiline]}
         />
+        {trailing}
       </InputWell>
       <FieldNote error={error} hint={hint} />
     </Column>
