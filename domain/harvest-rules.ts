@@ -19,6 +19,11 @@ export function answerBar(request: HarvestRequest, role: Role): string | undefin
   return catchBar(request, role) ?? (request.deliveryStarted ? DELIVERY_STARTED : undefined);
 }
 
+export function resendRequestBar(request: HarvestRequest): string | undefined {
+  if (request.status !== 'failed') return 'Only a failed request can be sent again.';
+  return catchBar(request, 'operator');
+}
+
 export function countProblem(qty: number, unit: Unit): string | undefined {
   return suitsUnit(qty, unit) ? undefined : 'That does not come to whole pieces.';
 }

@@ -14,27 +14,37 @@ export interface TermFault {
   message: string;
 }
 
-const LOCKED_BY_ORDERS = [
+type Lock = readonly [field: keyof ListingTerms, effect: string];
+
+const PRODUCT_LOCKS: Lock[] = [
   ['harvesterId', 'its harvester cannot change'],
   ['species', 'its species cannot change'],
   ['unit', 'its unit cannot change'],
   ['increment', 'its order step cannot change'],
-  ['harvestDay', 'its harvest day can only be postponed'],
-  ['status', 'it cannot go back to being a draft'],
-] as const;
+];
+const DAY_LOCK: Lock = ['harvestDay', 'its harvest day can only be postponed'];
+const REOPENING_LOCKS: Lock[] = [
+  ['status', 'it cannot reopen'],
+  ['cutoffAt', 'it cannot reopen'],
+];
+
+function locksBecause(cause: string, locks: Lock[]): TermFault[] {
+  return [...PRODUCT_LOCKS, ...locks].map(([field, effect]) => ({
+    field,
+    message: `This listing ${cause}, so ${effect}.`,
+  }));
+}
 
 /** The fields that can no longer change, each with the reason. */
 export function lockedTerms(listing: Listing, now: number): TermFault[] {
-  if (listing.status !== 'draft' && isClosed(listing, now)) {
-    const ended = listing.status === 'withdrawn' ? 'was withdrawn' : 'has closed';
-    const fields = [...LOCKED_BY_ORDERS.map(([field]) => field), 'cutoffAt' as const];
-    return fields.map((field) => ({ field, message: `This listing ${ended}, and cannot reopen.` }));
+  if (listing.status === 'draft') return [];
+  if (listing.status === 'withdrawn') {
+    const day: Lock = ['harvestDay', 'its harvest day cannot change'];
+    return locksBecause('was withdrawn', [day, ...REOPENING_LOCKS]);
   }
+  if (isClosed(listing, now)) return locksBecause('has closed', [DAY_LOCK, ...REOPENING_LOCKS]);
   if (listing.reservedQty === 0) return [];
-  return LOCKED_BY_ORDERS.map(([field, effect]) => ({
-    field,
-    message: `This listing has orders, so ${effect}.`,
-  }));
+  return locksBecause('has orders', [DAY_LOCK, ['status', 'it cannot go back to being a draft']]);
 }
 
 /** What stops a stored listing from taking these terms, beyond what is wrong with the terms. */

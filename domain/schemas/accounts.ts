@@ -16,6 +16,8 @@ export const userSchema = z.object({
   contact: z.string(),
   /** The role that they are waiting for an operator to grant. */
   requestedRole: roleSchema.exclude(['buyer']).nullable(),
+  /** The role that an operator declined them, until they choose again. */
+  declinedRole: roleSchema.exclude(['buyer']).nullable(),
   restaurantId: z.string().nullable(),
   harvesterId: z.string().nullable(),
   pushToken: z.string().nullable(),

@@ -25,3 +25,7 @@ export type NewHarvester = z.output<typeof newHarvesterSchema>;
 
 export const harvesterChangeSchema = newHarvesterSchema.partial();
 export type HarvesterChange = z.output<typeof harvesterChangeSchema>;
+
+/** What unvetting would do now: the listings withdrawn, and the restaurants told. */
+export const unvettingSchema = z.object({ listingCount: z.int(), restaurantCount: z.int() });
+export type Unvetting = z.output<typeof unvettingSchema>;

@@ -61,3 +61,17 @@ export type NewListing = z.output<typeof newListingSchema>;
 
 export const listingChangeSchema = newListingSchema.partial();
 export type ListingChange = z.output<typeof listingChangeSchema>;
+
+export const postponementSchema = newListingSchema.pick({ harvestDay: true });
+export type Postponement = z.output<typeof postponementSchema>;
+
+/** Both are zero when the week before had nothing to copy. */
+export const weekCopySchema = z.object({ copiedCount: z.int(), alreadyThereCount: z.int() });
+export type WeekCopy = z.output<typeof weekCopySchema>;
+
+export const weekPublicationSchema = z.object({
+  publishedCount: z.int(),
+  /** Each draft that could not be published, with the field to put right. */
+  held: z.array(z.object({ listing: listingSchema, field: z.string(), message: z.string() })),
+});
+export type WeekPublication = z.output<typeof weekPublicationSchema>;

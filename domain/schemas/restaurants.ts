@@ -19,8 +19,12 @@ export const restaurantSchema = z.object({
   billingEmail: z.string(),
   phone: z.string().nullable(),
   ownerUserId: z.string(),
+  ownerName: z.string().nullable(),
+  /** What the owner signs in with. Null once they have deleted their account. */
+  ownerContact: z.string().nullable(),
   /** An operator has stopped it from ordering on credit. */
   orderingPaused: z.boolean(),
+  createdAt: z.iso.datetime(),
 });
 export type Restaurant = z.output<typeof restaurantSchema>;
 

@@ -2,13 +2,17 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import { accountRoutes } from '../modules/accounts/routes';
+import { aggregationRoutes } from '../modules/aggregation/routes';
+import { deskRoutes } from '../modules/desk/routes';
 import { harvestRoutes } from '../modules/harvest/routes';
 import { harvesterRoutes } from '../modules/harvesters/routes';
 import { listingRoutes } from '../modules/listings/routes';
+import { weekRoutes } from '../modules/listings/week-routes';
 import { lotRoutes } from '../modules/lots/routes';
 import { marketRoutes } from '../modules/market/routes';
 import { noticeRoutes } from '../modules/notices/routes';
 import { orderRoutes } from '../modules/orders/routes';
+import { peopleRoutes } from '../modules/people/routes';
 import { restaurantRoutes } from '../modules/restaurants/routes';
 import { notFound } from '../refuse';
 import { guardRoutes } from './guard-routes';
@@ -17,10 +21,14 @@ import { readBodies } from './read-bodies';
 const MODULES = [
   marketRoutes,
   accountRoutes,
+  peopleRoutes,
+  deskRoutes,
   restaurantRoutes,
   harvesterRoutes,
   listingRoutes,
+  weekRoutes,
   orderRoutes,
+  aggregationRoutes,
   harvestRoutes,
   lotRoutes,
   noticeRoutes,

@@ -39,12 +39,20 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('role', 'text', required)
     .addColumn('displayName', 'text')
     .addColumn('requestedRole', 'text')
+    .addColumn('declinedRole', 'text')
     .addColumn('restaurantId', 'text', (column) => column.references('restaurants.id'))
     .addColumn('harvesterId', 'text', (column) => column.unique().references('harvesters.id'))
     .addColumn('pushToken', 'text')
     .addColumn('createdAt', 'text', required)
     .execute();
-  await addIndex(db, 'users', ['role']);
+  await addIndex(db, 'users', ['createdAt', 'id']);
+  await addIndex(db, 'users', ['role', 'createdAt', 'id']);
+  await db.schema
+    .createIndex('users_asking')
+    .on('users')
+    .columns(['createdAt', 'id'])
+    .where(sql.ref('requestedRole'), 'is not', null)
+    .execute();
   await addIndex(db, 'users', ['restaurantId']);
 
   await db.schema

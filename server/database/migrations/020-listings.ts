@@ -22,6 +22,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('cutoffAt', 'text', required)
     .addColumn('status', 'text', required)
     .addColumn('publishedAt', 'text')
+    .addColumn('aggregatedAt', 'text')
+    .addColumn('plannedCutoffAt', 'text')
+    // No foreign key: a copy outlives a draft that it was made from.
+    .addColumn('copiedFromId', 'text')
     .addColumn('notes', 'text')
     .addCheckConstraint('listings_never_oversold', sql`"reservedQty" between 0 and "estQty"`)
     .execute();
@@ -29,6 +33,19 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await addIndex(db, 'listings', ['harvestDay']);
   await addIndex(db, 'listings', ['status', 'cutoffAt']);
   await addIndex(db, 'listings', ['harvesterId', 'harvestDay']);
+  await db.schema
+    .createIndex('listings_aggregated')
+    .on('listings')
+    .columns(['cutoffAt', 'id'])
+    .where(sql.ref('aggregatedAt'), 'is not', null)
+    .execute();
+  await db.schema
+    .createIndex('listings_copied_once')
+    .on('listings')
+    .column('copiedFromId')
+    .unique()
+    .where('copiedFromId', 'is not', null)
+    .execute();
 
   await db.schema
     .createTable('weeks')

@@ -3,9 +3,11 @@ import type { Harvester } from '@tidecall/domain/schemas/harvesters';
 import type { Restaurant } from '@tidecall/domain/schemas/restaurants';
 import type { Flag, Instant } from '../columns';
 
-export interface RestaurantRow extends Omit<Restaurant, 'orderingPaused'> {
+export interface RestaurantRow extends Omit<
+  Restaurant,
+  'orderingPaused' | 'ownerName' | 'ownerContact'
+> {
   orderingPaused: Flag;
-  createdAt: Instant;
   /** When its owner deleted their account. The row stays for its orders and invoices. */
   closedAt: Instant | null;
 }

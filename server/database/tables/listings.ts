@@ -8,6 +8,11 @@ export interface ListingRow extends Omit<Listing, 'harvesterName' | 'deliveryDat
   reservedQty: Thousandths;
   /** Null while only operators have seen it, as when a draft is withdrawn. */
   publishedAt: Instant | null;
+  /** When it was closed, which a later withdrawal does not undo. */
+  aggregatedAt: Instant | null;
+  /** The cutoff that it had until then, which is what a copy takes if it was closed early. */
+  plannedCutoffAt: Instant | null;
+  copiedFromId: string | null;
 }
 
 export interface ListingTables {

@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import { transact } from '../../database/transact';
 import { ensureUser } from './ensure-user';
-import { saveUser } from './queries';
+import { NO_REQUEST, saveUser } from './queries';
 
 /** Once a market has an operator, the setting is ignored: operators then appoint each other. */
 export function appointFirstOperator(context: Context): Promise<void> {
@@ -17,6 +17,6 @@ export function appointFirstOperator(context: Context): Promise<void> {
     const { operatorEmail } = tx.settings;
     if (!operatorEmail) throw new Error('OPERATOR_EMAIL is required until an operator exists.');
     const { id } = await ensureUser(tx, operatorEmail);
-    await saveUser(tx, id, { role: 'operator', requestedRole: null });
+    await saveUser(tx, id, { ...NO_REQUEST, role: 'operator' });
   });
 }

@@ -1,6 +1,7 @@
 import type { User } from '@tidecall/domain/schemas/accounts';
 import type { Context } from '../../context';
 import { transact } from '../../database/transact';
+import { dropHarvesterContact } from '../harvesters/drop-harvester-contact';
 import { closeRestaurant } from '../restaurants/close-restaurant';
 import { keepAnOperator } from './keep-an-operator';
 import { lockUser } from './queries';
@@ -10,7 +11,7 @@ export function deleteAccount(context: Context, caller: User): Promise<void> {
   return transact(context, async (tx) => {
     const { db } = tx;
     const { id, contact } = caller;
-    await db.updateTable('harvesters').set({ email: null }).where('email', '=', contact).execute();
+    await dropHarvesterContact(tx, caller);
     await keepAnOperator(tx, id);
     const { restaurantId } = await lockUser(tx, id);
     if (restaurantId) await closeRestaurant(tx, restaurantId);

@@ -1,8 +1,14 @@
 import { formatContact } from '@tidecall/domain/contact';
-import type { RoleRequest, User } from '@tidecall/domain/schemas/accounts';
+import type { Role, RoleRequest, User } from '@tidecall/domain/schemas/accounts';
 import { CODE_MINUTES } from '@tidecall/domain/sign-in-rules';
 import type { Letter } from '../notices/letter';
 import type { News } from '../notices/notify';
+
+export const ROLE_PHRASES: Record<Role, string> = {
+  buyer: 'a buyer',
+  harvester: 'a harvester',
+  operator: 'an operator',
+};
 
 export function codeLetter(contact: string, code: string): Letter {
   return {
@@ -15,11 +21,10 @@ export function codeLetter(contact: string, code: string): Letter {
 }
 
 export function roleRequested(user: User, { role, displayName }: RoleRequest): News {
-  const as = role === 'operator' ? 'an operator' : 'a harvester';
   return {
     to: 'operators',
     record: { type: 'person', id: user.id },
     subject: `Role request from ${displayName}`,
-    message: `${displayName} (${formatContact(user.contact)}) asks to join as ${as}.`,
+    message: `${displayName} (${formatContact(user.contact)}) asks to join as ${ROLE_PHRASES[role]}.`,
   };
 }

@@ -3,6 +3,9 @@ import type { Context } from '../../context';
 import type { Tx } from '../../database/transact';
 import { notFound } from '../../refuse';
 
+/** For a person who has found their place, and so waits for no answer. */
+export const NO_REQUEST = { requestedRole: null, declinedRole: null };
+
 /** The user as they are now, which may differ from when their call was let in. */
 export function lockUser({ db }: Tx, id: string): Promise<User> {
   return db

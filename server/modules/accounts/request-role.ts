@@ -14,6 +14,6 @@ export function requestRole(context: Context, caller: User, request: RoleRequest
     if (requestedRole && requestedRole !== user.requestedRole) {
       await notify(tx, [roleRequested(user, request)]);
     }
-    return saveUser(tx, user.id, { displayName, requestedRole });
+    return saveUser(tx, user.id, { displayName, requestedRole, declinedRole: null });
   });
 }

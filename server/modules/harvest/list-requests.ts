@@ -24,7 +24,7 @@ const WORK_FIRST: Keyset = {
 };
 
 /** A union of two index ranges, where an `or` across the tables would read the whole history. */
-function isOpen(today: Day): Filter<'harvestRequests'> {
+export function isOpen(today: Day): Filter<'harvestRequests'> {
   return (eb) => {
     const unfinished = eb
       .selectFrom('harvestRequests as unfinished')

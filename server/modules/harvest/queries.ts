@@ -67,12 +67,21 @@ export async function getRequest({ db }: Context, id: string): Promise<HarvestRe
   return toRequest(row);
 }
 
-export async function findRequestOf(
+/** By their listings' ids. */
+export async function findRequestsOf(
   { db }: Context,
+  listingIds: string[],
+): Promise<Map<string, HarvestRequest>> {
+  if (listingIds.length === 0) return new Map();
+  const rows = await selectRequests(db).where('listings.id', 'in', listingIds).execute();
+  return new Map(rows.map((row) => [row.listingId, toRequest(row)]));
+}
+
+export async function findRequestOf(
+  context: Context,
   listingId: string,
 ): Promise<HarvestRequest | undefined> {
-  const row = await selectRequests(db).where('listings.id', '=', listingId).executeTakeFirst();
-  return row && toRequest(row);
+  return (await findRequestsOf(context, [listingId])).get(listingId);
 }
 
 /** Takes its listing's lock, and reads the request as it stands under that. */

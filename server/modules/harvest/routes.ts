@@ -9,6 +9,7 @@ import { idParams, type Api } from '../../http/api';
 import { answerRequest } from './answer-request';
 import { listRequests } from './list-requests';
 import { readRequest } from './read-request';
+import { resendRequest } from './resend-request';
 
 export function harvestRoutes(api: Api, context: Context): void {
   const response = { 200: harvestRequestSchema };
@@ -38,5 +39,11 @@ export function harvestRoutes(api: Api, context: Context): void {
       response,
     },
     handler: ({ user, params, body }) => answerRequest(context, user, params.id, body),
+  });
+
+  api.post('/harvest-requests/:id/resend', {
+    config: { access: ['operator'] },
+    schema: { summary: 'Send a failed request again', params: idParams, response },
+    handler: ({ params }) => resendRequest(context, params.id),
   });
 }

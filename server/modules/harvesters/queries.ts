@@ -39,3 +39,10 @@ export function lockHarvester({ db }: Tx, id: string): Promise<HarvesterRow> {
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => notFound('harvester'));
 }
+
+/** Their ids. None of them can be unvetted until the transaction ends. */
+export async function lockVettedHarvesters({ db }: Tx): Promise<Set<string>> {
+  const vetted = db.selectFrom('harvesters').select('id').where('vetted', '=', 1);
+  const rows = await vetted.orderBy('id').forNoKeyUpdate().execute();
+  return new Set(rows.map(({ id }) => id));
+}

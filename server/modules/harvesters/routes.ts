@@ -2,11 +2,13 @@ import {
   harvesterChangeSchema,
   harvesterSchema,
   newHarvesterSchema,
+  unvettingSchema,
 } from '@tidecall/domain/schemas/harvesters';
 import type { Context } from '../../context';
 import { idParams, listOf, type Api } from '../../http/api';
 import { addHarvester } from './add-harvester';
 import { changeHarvester } from './change-harvester';
+import { previewUnvetting } from './preview-unvetting';
 import { findHarvesters, getHarvester } from './queries';
 
 export function harvesterRoutes(api: Api, context: Context): void {
@@ -28,6 +30,16 @@ export function harvesterRoutes(api: Api, context: Context): void {
     config: { access: ['operator'] },
     schema: { summary: 'Read a harvester', params: idParams, response },
     handler: ({ params }) => getHarvester(context, params.id),
+  });
+
+  api.get('/harvesters/:id/unvetting', {
+    config: { access: ['operator'] },
+    schema: {
+      summary: 'Count the listings that unvetting would withdraw, and the restaurants told',
+      params: idParams,
+      response: { 200: unvettingSchema },
+    },
+    handler: ({ params }) => previewUnvetting(context, params.id),
   });
 
   api.patch('/harvesters/:id', {

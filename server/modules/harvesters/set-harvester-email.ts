@@ -3,10 +3,10 @@ import type { HarvesterRow } from '../../database/tables/accounts';
 import type { Tx } from '../../database/transact';
 import { checkField } from '../../refuse';
 import { ensureUser } from '../accounts/ensure-user';
-import { saveUser } from '../accounts/queries';
+import { NO_REQUEST, saveUser } from '../accounts/queries';
 
 /** Whose the address already is, if it is not free. */
-async function holderOf({ db }: Tx, user: User): Promise<string | undefined> {
+export async function holderOf({ db }: Tx, user: User): Promise<string | undefined> {
   if (user.role === 'operator') return 'an operator';
   if (user.harvesterId) return 'another harvester';
   const billed = await db
@@ -36,9 +36,9 @@ export async function setHarvesterEmail(
     const holder = await holderOf(tx, user);
     checkField('email', holder && `That address belongs to ${holder}.`);
     await saveUser(tx, user.id, {
+      ...NO_REQUEST,
       role: 'harvester',
       harvesterId: harvester.id,
-      requestedRole: null,
       displayName: user.displayName ?? harvester.publicName,
     });
   }

@@ -12,7 +12,12 @@ export async function aggregate(tx: Tx, listing: Listing): Promise<void> {
   const cutoffAt = toInstant(Math.min(Date.parse(listing.cutoffAt), tx.now));
   await tx.db
     .updateTable('listings')
-    .set({ status: 'closed', cutoffAt })
+    .set({
+      status: 'closed',
+      cutoffAt,
+      plannedCutoffAt: listing.cutoffAt,
+      aggregatedAt: toInstant(tx.now),
+    })
     .where('id', '=', listing.id)
     .execute();
   await requestHarvest(tx, listing);

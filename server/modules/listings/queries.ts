@@ -10,7 +10,7 @@ import { notFound } from '../../refuse';
 
 type Row = ListingRow & Pick<Listing, 'harvesterName'>;
 
-function selectListings(
+export function selectListings(
   db: Database,
   filter: Filter<'listings'>,
 ): SelectQueryBuilder<Tables, 'listings' | 'harvesters', Row> {
@@ -22,7 +22,8 @@ function selectListings(
     .select('harvesters.publicName as harvesterName');
 }
 
-function toListing({ publishedAt, ...row }: Row): Listing {
+export function toListing(stored: Row): Listing {
+  const { publishedAt, aggregatedAt, plannedCutoffAt, copiedFromId, ...row } = stored;
   return {
     ...row,
     increment: fromThousandths(row.increment),

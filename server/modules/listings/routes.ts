@@ -1,20 +1,25 @@
 import { dayOf, weekOf } from '@tidecall/domain/calendar';
+import { listingOrdersSchema } from '@tidecall/domain/schemas/desk';
 import { dayField } from '@tidecall/domain/schemas/fields';
 import {
   listingChangeSchema,
   listingSchema,
   newListingSchema,
+  postponementSchema,
   weekSchema,
 } from '@tidecall/domain/schemas/listings';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { idParams, listOf, type Api } from '../../http/api';
+import { done, doneSchema, idParams, listOf, type Api } from '../../http/api';
 import { sendPrepared } from '../../http/prepared-json';
 import { addListing } from './add-listing';
 import { changeListing } from './change-listing';
 import { closeListing } from './close-listing';
+import { deleteDraft } from './delete-draft';
 import { listOpenListings } from './list-open-listings';
+import { postponeListing } from './postpone-listing';
 import { readListing } from './read-listing';
+import { readListingOrders } from './read-listing-orders';
 import { createWeekCache } from './week-cache';
 import { withdrawListing } from './withdraw-listing';
 
@@ -61,6 +66,33 @@ export function listingRoutes(api: Api, context: Context): void {
     config: { access: ['operator'] },
     schema: { summary: 'Change a listing', params: idParams, body: listingChangeSchema, response },
     handler: ({ params, body }) => changeListing(context, params.id, body),
+  });
+
+  api.delete('/listings/:id', {
+    config: { access: ['operator'] },
+    schema: { summary: 'Delete a draft', params: idParams, response: { 200: doneSchema } },
+    handler: ({ params }) => deleteDraft(context, params.id).then(done),
+  });
+
+  api.get('/listings/:id/orders', {
+    config: { access: ['operator'] },
+    schema: {
+      summary: 'Read who has ordered what from a listing, with its request and its harvester',
+      params: idParams,
+      response: { 200: listingOrdersSchema },
+    },
+    handler: ({ params }) => readListingOrders(context, params.id),
+  });
+
+  api.post('/listings/:id/postpone', {
+    config: { access: ['operator'] },
+    schema: {
+      summary: 'Move a harvest and its orders to a later day, and tell those affected',
+      params: idParams,
+      body: postponementSchema,
+      response,
+    },
+    handler: ({ params, body }) => postponeListing(context, params.id, body),
   });
 
   api.post('/listings/:id/withdraw', {

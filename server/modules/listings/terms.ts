@@ -12,7 +12,7 @@ export function checkTerms(fault: TermFault | undefined): void {
 
 export function termColumns(
   terms: ListingTerms,
-): Omit<ListingRow, 'id' | 'reservedQty' | 'publishedAt'> {
+): Pick<ListingRow, keyof ListingTerms | 'weekStart'> {
   return {
     ...terms,
     weekStart: weekOf(terms.harvestDay),

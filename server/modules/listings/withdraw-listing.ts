@@ -23,6 +23,13 @@ export const isUnharvested: Filter<'listings'> = (eb) => {
   return eb.not(eb.or([eb.exists(lot), eb.exists(delivery)]));
 };
 
+export async function isHarvested(context: Context, id: string): Promise<boolean> {
+  const unharvested = await findListings(context, (eb) =>
+    eb('listings.id', '=', id).and(isUnharvested(eb)),
+  );
+  return unharvested.length === 0;
+}
+
 /** The listings that a harvester stands to lose by being unvetted, if still unharvested. */
 export function isFutureListingOf(harvesterId: string, today: Day): Filter<'listings'> {
   return (eb) =>

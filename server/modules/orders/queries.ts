@@ -1,12 +1,12 @@
-import { fromThousandths } from '@tidecall/domain/quantity';
 import type { Order, OrderLine } from '@tidecall/domain/schemas/orders';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
-import { optionalQty, type Instant } from '../../database/columns';
+import type { Instant } from '../../database/columns';
 import type { Database, Filter, Tables } from '../../database/tables';
 import type { OrderLineRow, OrderRow } from '../../database/tables/orders';
 import { groupBy } from '../../group-by';
 import { notFound } from '../../refuse';
+import { withQuantities } from './queue';
 
 type Head = OrderRow & Pick<Order, 'restaurantName' | 'invoiceId' | 'invoiceNumber'>;
 type Line = OrderLineRow & OrderLine & { cutoffAt: Instant };
@@ -34,12 +34,7 @@ export function selectOrders(
 }
 
 function toLine({ position, queuePlace, cutoffAt, ...line }: Line): OrderLine {
-  return {
-    ...line,
-    requestedQty: fromThousandths(line.requestedQty),
-    confirmedQty: optionalQty(line.confirmedQty),
-    deliveredQty: optionalQty(line.deliveredQty),
-  };
+  return withQuantities(line);
 }
 
 function toOrder({ upcoming, checkoutKey, cartHash, ...head }: Head, lines: Line[]): Order {

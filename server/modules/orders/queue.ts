@@ -1,8 +1,10 @@
 import { fromThousandths } from '@tidecall/domain/quantity';
 import type { Order, OrderLine } from '@tidecall/domain/schemas/orders';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { batches } from '../../database/batches';
 import { optionalQty } from '../../database/columns';
+import type { Database, Tables } from '../../database/tables';
 import type { OrderLineRow } from '../../database/tables/orders';
 import type { Tx } from '../../database/transact';
 
@@ -14,8 +16,11 @@ export type QueuedLine = Pick<
   Pick<Order, 'restaurantId' | 'deliveryDate'> & { orderNumber: number };
 
 /** A listing's lines on orders that are not cancelled, first placed first. */
-export async function readQueue({ db }: Context, listingId: string): Promise<QueuedLine[]> {
-  const rows = await db
+export function selectQueue(
+  db: Database,
+  listingId: string,
+): SelectQueryBuilder<Tables, 'orderLines' | 'orders', QueuedLine> {
+  return db
     .selectFrom('orderLines')
     .innerJoin('orders', 'orders.id', 'orderLines.orderId')
     .select(['orderLines.id', 'orderId', 'shortfall', 'lotId'])
@@ -23,14 +28,23 @@ export async function readQueue({ db }: Context, listingId: string): Promise<Que
     .select(['restaurantId', 'deliveryDate', 'orders.number as orderNumber'])
     .where('listingId', '=', listingId)
     .where('orders.status', '!=', 'cancelled')
-    .orderBy('queuePlace')
-    .execute();
-  return rows.map((row) => ({
+    .orderBy('queuePlace');
+}
+
+/** A selected line's quantities are still thousandths. */
+export function withQuantities<
+  Row extends Pick<OrderLine, 'requestedQty' | 'confirmedQty' | 'deliveredQty'>,
+>(row: Row): Row {
+  return {
     ...row,
     requestedQty: fromThousandths(row.requestedQty),
     confirmedQty: optionalQty(row.confirmedQty),
     deliveredQty: optionalQty(row.deliveredQty),
-  }));
+  };
+}
+
+export async function readQueue({ db }: Context, listingId: string): Promise<QueuedLine[]> {
+  return (await selectQueue(db, listingId).execute()).map(withQuantities);
 }
 
 /** Makes the same change to each line. Follow it with `settleOrders`. */

@@ -4,10 +4,10 @@ import type { NewRestaurant, Restaurant } from '@tidecall/domain/schemas/restaur
 import type { Context } from '../../context';
 import { newId, toInstant } from '../../database/columns';
 import { transact } from '../../database/transact';
-import { lockUser, saveUser } from '../accounts/queries';
+import { lockUser, NO_REQUEST, saveUser } from '../accounts/queries';
 import { notify } from '../notices/notify';
 import { restaurantJoined } from './news';
-import { toRestaurant } from './queries';
+import { getRestaurant } from './queries';
 
 export function addRestaurant(
   context: Context,
@@ -28,11 +28,11 @@ export function addRestaurant(
         orderingPaused: 0,
         createdAt: toInstant(tx.now),
       })
-      .returningAll()
+      .returning('id')
       .executeTakeFirstOrThrow();
-    await saveUser(tx, owner.id, { restaurantId: row.id, requestedRole: null });
+    await saveUser(tx, owner.id, { ...NO_REQUEST, restaurantId: row.id });
 
-    const restaurant = toRestaurant(row);
+    const restaurant = await getRestaurant(tx, row.id);
     await notify(tx, [restaurantJoined(restaurant)]);
     return restaurant;
   });

@@ -4,7 +4,7 @@ import { areaProblem } from '@tidecall/domain/service-area';
 import type { Context } from '../../context';
 import { transact } from '../../database/transact';
 import { checkField, notFound } from '../../refuse';
-import { actsForRestaurant, lockRestaurant, toRestaurant } from './queries';
+import { actsForRestaurant, getRestaurant, lockRestaurant } from './queries';
 
 export function changeRestaurant(
   context: Context,
@@ -18,6 +18,6 @@ export function changeRestaurant(
     checkField('postalCode', areaProblem(row.postalCode, row.area));
 
     await tx.db.updateTable('restaurants').set(row).where('id', '=', id).execute();
-    return toRestaurant(row);
+    return getRestaurant(tx, id);
   });
 }

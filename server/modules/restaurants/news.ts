@@ -15,3 +15,17 @@ export function restaurantJoined(restaurant: Restaurant): News {
     ],
   };
 }
+
+export function orderingSwitched(
+  { id, name }: Pick<Restaurant, 'id' | 'name'>,
+  paused: boolean,
+): News {
+  return {
+    to: { restaurantId: id },
+    record: null,
+    subject: paused ? 'Ordering is paused' : 'You can order again',
+    message: paused
+      ? `The market has paused new orders from ${name}. Orders already placed stand. Please contact us.`
+      : `The market is taking orders from ${name} again.`,
+  };
+}
