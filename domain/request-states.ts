@@ -24,11 +24,13 @@ export function answerDeadline(request: Pick<HarvestRequest, 'harvestDay' | 'sen
 
 /** What is now due for a request that has had no answer, if anything. */
 export function silenceStep(
-  request: Pick<HarvestRequest, 'status' | 'harvestDay' | 'sentAt' | 'remindedAt'>,
+  request: Pick<HarvestRequest, 'status' | 'failure' | 'harvestDay' | 'sentAt' | 'remindedAt'>,
   now: number,
 ): 'remind' | 'fail' | undefined {
+  // One that reached no one lapses too, or its buyers would wait for the van without a word.
+  const awaited = request.status === 'pending' || request.failure === 'no_contact';
+  if (awaited && now >= answerDeadline(request)) return 'fail';
   if (request.status !== 'pending') return undefined;
-  if (now >= answerDeadline(request)) return 'fail';
   const overdue = now >= Date.parse(request.sentAt) + TIME_TO_ANSWER;
   return overdue && request.remindedAt === null ? 'remind' : undefined;
 }

@@ -51,7 +51,11 @@ export type RoleRequest = z.output<typeof roleRequestSchema>;
 
 export const profileChangeSchema = personNameSchema
   .extend({
-    pushToken: z.string().max(512, 'A push token has at most 512 characters.').nullable(),
+    pushToken: z
+      .string()
+      .max(512, 'A push token has at most 512 characters.')
+      .regex(/^[ -~]*$/, 'A push token is plain ASCII text.')
+      .nullable(),
   })
   .partial();
 export type ProfileChange = z.output<typeof profileChangeSchema>;

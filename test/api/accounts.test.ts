@@ -77,3 +77,11 @@ test('the last operator cannot be removed', async () => {
 test('a market does not start without an operator', async () => {
   await expect(startServer({ env: { OPERATOR_EMAIL: '' } })).rejects.toThrow('OPERATOR_EMAIL');
 });
+
+test('signing out stops the pushes to that device', async () => {
+  const { buyer, signIn } = await openMarket();
+  await expectRefused(buyer.patch('/me', { pushToken: 'tab\u0000let' }), 400, /plain ASCII/);
+  await buyer.patch('/me', { pushToken: 'tablet' });
+  await buyer.post('/auth/sign-out');
+  expect((await signIn(buyer.user.contact)).user.pushToken).toBeNull();
+});

@@ -46,7 +46,7 @@ export function accountRoutes(api: Api, context: Context): void {
   api.post('/auth/sign-out', {
     config: { access: 'signed-in' },
     schema: { summary: 'End this session', response: { 200: doneSchema } },
-    handler: (request) => signOut(context, bearerToken(request)).then(done),
+    handler: (request) => signOut(context, request.user, bearerToken(request)).then(done),
   });
 
   api.post('/auth/role-request', {

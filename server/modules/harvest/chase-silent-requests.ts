@@ -33,7 +33,8 @@ async function fail(tx: Tx, request: HarvestRequest): Promise<void> {
 export async function chaseSilentRequests(context: Context, stop?: AbortSignal): Promise<void> {
   const now = context.clock.now();
   const silent = await selectRequests(context.db)
-    .where('harvestRequests.status', '=', 'pending')
+    .where('harvestRequests.awaiting', '=', 'answer')
+    .where('harvestRequests.failure', 'is distinct from', 'no_answer')
     .where('harvestRequests.sentAt', '<=', toInstant(now - TIME_TO_ANSWER))
     .execute();
   const due = silent.filter((request) => silenceStep(request, now));

@@ -2,8 +2,10 @@ import type { User } from '@tidecall/domain/schemas/accounts';
 import type { HarvesterRow } from '../../database/tables/accounts';
 import type { Tx } from '../../database/transact';
 import { checkField } from '../../refuse';
+import { demote } from '../accounts/demote';
 import { ensureUser } from '../accounts/ensure-user';
 import { NO_REQUEST, saveUser } from '../accounts/queries';
+import { getHarvester } from './queries';
 
 /** Whose the address already is, if it is not free. */
 export async function holderOf({ db }: Tx, user: User): Promise<string | undefined> {
@@ -25,11 +27,8 @@ export async function setHarvesterEmail(
   email: string | null,
 ): Promise<void> {
   if (email === harvester.email) return;
-  await tx.db
-    .updateTable('users')
-    .set({ role: 'buyer', harvesterId: null })
-    .where('harvesterId', '=', harvester.id)
-    .execute();
+  const { userId } = await getHarvester(tx, harvester.id);
+  if (userId) await demote(tx, userId);
 
   if (email) {
     const user = await ensureUser(tx, email);

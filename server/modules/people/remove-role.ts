@@ -1,8 +1,9 @@
 import type { Person } from '@tidecall/domain/schemas/people';
 import type { Context } from '../../context';
 import { transact } from '../../database/transact';
+import { demote } from '../accounts/demote';
 import { keepAnOperator } from '../accounts/keep-an-operator';
-import { lockUser, saveUser } from '../accounts/queries';
+import { lockUser } from '../accounts/queries';
 import { dropHarvesterContact } from '../harvesters/drop-harvester-contact';
 import { notify } from '../notices/notify';
 import { roleRemoved } from './news';
@@ -15,7 +16,7 @@ export function removeRole(context: Context, id: string): Promise<Person> {
     await keepAnOperator(tx, id);
     const { role } = await lockUser(tx, id);
     if (role !== 'buyer') {
-      await saveUser(tx, id, { role: 'buyer', harvesterId: null });
+      await demote(tx, id);
       await notify(tx, [roleRemoved(id, role)]);
     }
     return getPerson(tx, id);
