@@ -1,3 +1,4 @@
+import { addDays } from '@tidecall/domain/calendar';
 import { sumQty } from '@tidecall/domain/quantity';
 import type { HarvestRequest, Lot } from '@tidecall/domain/schemas/harvest';
 import type { Listing } from '@tidecall/domain/schemas/listings';
@@ -8,11 +9,12 @@ import { itemsOf } from './market';
 
 export type Books = Awaited<ReturnType<typeof readBooks>>;
 
-/** One week of a small market, as its operator sees it. Orders come first placed first. */
+/** A week of a small market and the next, as its operator sees them. */
 export async function readBooks(operator: Client, week: string) {
+  const listingsOf = (day: string) => itemsOf<Listing>(operator, `/listings?week=${day}`);
   return {
-    listings: await itemsOf<Listing>(operator, `/listings?week=${week}`),
-    orders: (await itemsOf<Order>(operator, '/orders?limit=200')).toReversed(),
+    listings: [...(await listingsOf(week)), ...(await listingsOf(addDays(week, 7)))],
+    orders: await itemsOf<Order>(operator, '/orders?limit=200'),
     requests: await itemsOf<HarvestRequest>(operator, '/harvest-requests'),
     lots: await itemsOf<Lot>(operator, '/lots'),
   };
@@ -22,6 +24,8 @@ function checkListing(books: Books, listing: Listing): void {
   const onListing = ({ listingId }: { listingId: string }) => listingId === listing.id;
   const standing = books.orders.filter(({ status }) => status !== 'cancelled');
   const lines = standing.flatMap((order) => order.lines).filter(onListing);
+  // A line's id rises with when it was placed, whichever order it is on now.
+  lines.sort((a, b) => a.id.localeCompare(b.id));
   const asked = sumQty(lines.map((line) => line.requestedQty));
   const filled = sumQty(lines.map((line) => line.confirmedQty ?? 0));
   const [request, ...extraRequests] = books.requests.filter(onListing);
@@ -33,6 +37,12 @@ function checkListing(books: Books, listing: Listing): void {
   expect(filled, 'filled').toBe(request?.confirmedQty ?? 0);
   expect(filled, 'filled').toBeLessThanOrEqual(request?.answeredQty ?? asked);
   expect(filled, 'filled').toBeLessThanOrEqual(books.lots.find(onListing)?.actualQty ?? asked);
+
+  const { status, weekStart, deliveryDate } = listing;
+  for (const order of standing.filter((each) => each.lines.some(onListing))) {
+    if (status !== 'withdrawn') expect(order).toMatchObject({ weekStart, deliveryDate });
+    if (status === 'closed') expect(order.status, 'after a cutoff').not.toBe('submitted');
+  }
 
   let anEarlierIsShort = false;
   for (const { requestedQty, confirmedQty } of lines) {

@@ -77,6 +77,9 @@ export async function openMarket(options: ServerOptions = {}) {
     publish: (terms: Partial<NewListing> = {}) =>
       operator.post<Listing>('/listings', { ...LISTING, harvesterId: harvester.id, ...terms }),
 
+    postpone: ({ id }: Listing, harvestDay: string) =>
+      operator.post<Listing>(`/listings/${id}/postpone`, { harvestDay }),
+
     /** For a cart of one delivery day. */
     async order(client: Client, ...lines: CartLine[]): Promise<Order> {
       const { items } = await client.post<{ items: Order[] }>('/orders', cartOf(...lines));
