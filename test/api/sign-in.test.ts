@@ -141,3 +141,12 @@ test('signing out ends that session and no other', async () => {
   await expectRefused(phone.get('/me'), 401);
   await laptop.get('/me');
 });
+
+test('a code that could not be sent does not cancel the one before it', async () => {
+  const { anyone, askForCode, clock, mail } = await startServer({ env: { LOG_LEVEL: 'silent' } });
+  const code = await askForCode(contact);
+  clock.advance(MINUTE);
+  mail.refuses = () => true;
+  await expectRefused(askForCode(contact), 503);
+  expect(await anyone.post('/auth/sign-in', { contact, code })).toHaveProperty('token');
+});

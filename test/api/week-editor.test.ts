@@ -1,5 +1,6 @@
 import type { Listing, WeekCopy } from '@tidecall/domain/schemas/listings';
 import { expect, test } from 'vitest';
+import { batches } from '../../server/database/batches';
 import { itemsOf, openMarket } from '../support/market';
 import { expectRefused } from '../support/refused';
 
@@ -46,6 +47,19 @@ test('copying makes no twin: at once, after an edit, or of a listing typed in by
   await publish({ species: 'Lingcod' });
   await publish({ species: 'lingcod', harvestDay: '2027-01-16' });
   expect(await copy()).toEqual({ copiedCount: 0, alreadyThereCount: 2 });
+});
+
+test('neither copying nor postponing takes a week past 2,000 listings', async () => {
+  const { db, publish, copy, postpone, listingNow } = await open();
+  await publish({ harvestDay: '2027-01-15' });
+  const row = await db.selectFrom('listings').selectAll().executeTakeFirstOrThrow();
+  const rest = Array.from({ length: 1999 }, (_, index) => ({ ...row, id: String(index) }));
+  for (const batch of batches(rest)) await db.insertInto('listings').values(batch).execute();
+
+  const listing = await publish();
+  await expectRefused(copy(), 409, /2,000/);
+  await expectRefused(postpone(listing, '2027-01-11'), 409, /2,000/);
+  expect(await listingNow(listing)).toEqual(listing);
 });
 
 test('publishing drafts names each that cannot be, with its reason', async () => {

@@ -8,7 +8,12 @@ import { canReach, sendLetter } from '../notices/send-letter';
 import { codeLetter } from './news';
 import { hashCode, newCode } from './secrets';
 
-async function storeCode({ db, now }: Tx, contact: string, code: string): Promise<string> {
+interface StoredCode {
+  id: string;
+  replacedId: string | undefined;
+}
+
+async function storeCode({ db, now }: Tx, contact: string, code: string): Promise<StoredCode> {
   const unused = await db
     .selectFrom('signInCodes')
     .select(['id', 'createdAt', 'replaced'])
@@ -42,7 +47,19 @@ async function storeCode({ db, now }: Tx, contact: string, code: string): Promis
     .returning('id')
     .executeTakeFirst();
   if (!stored) throw new Refusal('too_often', 'A code is already on its way.');
-  return id;
+  return { id, replacedId: last?.id };
+}
+
+/** A code that never left must not make the person wait, nor cancel the one that they have. */
+async function takeBackCode({ db }: Tx, { id, replacedId }: StoredCode): Promise<void> {
+  const unsent = await db
+    .deleteFrom('signInCodes')
+    .where('id', '=', id)
+    .returning('replaced')
+    .executeTakeFirst();
+  if (replacedId && unsent?.replaced === 0) {
+    await db.updateTable('signInCodes').set({ replaced: 0 }).where('id', '=', replacedId).execute();
+  }
 }
 
 /** Never looks at the accounts, so its answer cannot show whether one exists. */
@@ -51,7 +68,7 @@ export async function sendCode(context: Context, { contact }: CodeRequest): Prom
     throw new Refusal('invalid', 'Sign in with an e-mail address.', { field: 'contact' });
   }
   const code = newCode();
-  const id = await transact(context, (tx) => storeCode(tx, contact, code));
+  const stored = await transact(context, (tx) => storeCode(tx, contact, code));
 
   // Not by the outbox, which would store the code in the clear.
   try {
@@ -59,8 +76,7 @@ export async function sendCode(context: Context, { contact }: CodeRequest): Prom
   } catch (error) {
     const reason = String(error).replaceAll(code, '[code]');
     context.log.error({ reason }, 'A sign-in code was not sent');
-    // A code that never left must not make the person wait for the next.
-    await context.db.deleteFrom('signInCodes').where('id', '=', id).execute();
+    await transact(context, (tx) => takeBackCode(tx, stored));
     throw new Refusal('unavailable', "We couldn't send your code. Please try again in a moment.");
   }
 }
