@@ -1,0 +1,34 @@
+/** Serves the sample market until its parent goes, and sends it the address and a session for each role. */
+import { SAMPLE_ROLES } from '../../../dev/page/sample-roles';
+import { stockMarket } from '../../../dev/sample/stock-market';
+import type { Mail } from '../../../server/adapters/mail';
+import { createServer } from '../../../server/create-server';
+import { openDatabase } from '../../../server/database/open-database';
+import { createClient } from '../../support/client';
+import { createOutlet, START, testSettings } from '../../support/parts';
+
+const ahead = Date.parse(START) - Date.now();
+const clock = { now: () => Date.now() + ahead };
+const settings = testSettings();
+const db = await openDatabase(settings.databaseUrl);
+await stockMarket(db, settings, clock.now());
+
+const mail = createOutlet<Mail>();
+const app = await createServer(settings, {
+  db,
+  clock,
+  mail,
+  sms: null,
+  processor: null,
+  webRoot: null,
+});
+const anyone = createClient(app);
+const tokens = {};
+for (const { role, person } of SAMPLE_ROLES) {
+  await anyone.post('/auth/code', { contact: person.email });
+  const code = /\d{8}/.exec(mail.sent.at(-1).subject)[0];
+  tokens[role] = (await anyone.post('/auth/sign-in', { contact: person.email, code })).token;
+}
+
+process.on('disconnect', () => process.exit());
+process.send({ url: await app.listen({ host: '127.0.0.1', port: 0 }), tokens });
