@@ -1,6 +1,6 @@
 import type { Picture } from '@tidecall/domain/pictures/picture';
 import type { ReactNode } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from './svg';
 
 export interface DrawingProps {
   picture: Picture;

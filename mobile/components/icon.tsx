@@ -1,7 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import type { Colour } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-theme';
+import { useInk } from '@/hooks/use-theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -11,6 +12,13 @@ interface Props {
   colour?: Colour;
 }
 
+/** The glyph alone: the font is loaded at the start, so no icon needs to look for it again. */
 export function Icon({ name, size = 20, colour = 'text' }: Props): ReactNode {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[colour]} />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, useInk(colour), { fontSize: size }]}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' } });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { TYPE, type Colour } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-theme';
+import { useInk } from '@/hooks/use-theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
@@ -11,8 +11,7 @@ interface Props extends TextProps {
 const variants = StyleSheet.create(TYPE);
 
 export function Text({ variant = 'body', colour = 'text', style, ...props }: Props): ReactNode {
-  const color = usePalette()[colour];
-  return <NativeText {...props} style={[variants[variant], { color }, style]} />;
+  return <NativeText {...props} style={[variants[variant], useInk(colour), style]} />;
 }
 
 export function Heading({ level = 2, ...props }: Props & { level?: 1 | 2 | 3 }): ReactNode {

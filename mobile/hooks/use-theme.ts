@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
-import { PALETTES, type Palette, type Scheme } from '@/constants/theme';
+import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
+import { PALETTES, type Colour, type Palette, type Scheme } from '@/constants/theme';
 
 export const SchemeContext = createContext<Scheme>('light');
 
@@ -18,4 +18,13 @@ export function defineStyles<T extends StyleSheet.NamedStyles<T>>(
   return function useStyles(): T {
     return sheetFor(useContext(SchemeContext));
   };
+}
+
+const useInks = defineStyles((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])),
+);
+
+/** A text colour from a style sheet, which on the web is much cheaper than an inline one. */
+export function useInk(colour: Colour): StyleProp<TextStyle> {
+  return useInks()[colour];
 }

@@ -35,6 +35,9 @@ interface Props {
 // The list would otherwise chase a card to wherever a new sort puts it.
 const STAY_PUT = { disabled: true };
 
+// Enough to have the next row ready. Every card drawn ahead is drawn again at each keystroke.
+const DRAW_AHEAD = 100;
+
 const openListing = (id: string): void => router.navigate(`/listing/${id}`);
 
 export function ListingGrid({
@@ -72,6 +75,7 @@ export function ListingGrid({
         testID="listing-grid"
         data={listings}
         numColumns={columns}
+        drawDistance={DRAW_AHEAD}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <ListingCard listing={item} today={today} onOpen={openListing} onAdd={onAdd} />
