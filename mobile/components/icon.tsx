@@ -15,10 +15,16 @@ interface Props {
 /** The glyph alone: the font is loaded at the start, so no icon needs to look for it again. */
 export function Icon({ name, size = 20, colour = 'text' }: Props): ReactNode {
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, useInk(colour), { fontSize: size }]}>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, useInk(colour), { fontSize: size }]}
+    >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' } });
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+});

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Listing, Week } from '@tidecall/domain/schemas/listings';
 import { countOf } from '@tidecall/domain/words';
 import { router } from 'expo-router';
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { PullToRefresh } from '@/components/pull-to-refresh';
@@ -41,13 +41,16 @@ const DRAW_AHEAD = 100;
 const openListing = (id: string): void => router.navigate(`/listing/${id}`);
 
 export function ListingGrid({
-  week,
-  filters,
+  week: latestWeek,
+  filters: latestFilters,
   notice,
   onChangeFilters,
   onAdd,
   settling,
 }: Props): ReactNode {
+  // A chip or a typed letter shows at once, and the cards follow without holding up the next one.
+  const week = useDeferredValue(latestWeek);
+  const filters = useDeferredValue(latestFilters);
   const list = useRef<FlashListRef<Listing>>(null);
   const columns = useCardColumns();
   const paddingBottom = useBottomInset();
@@ -87,7 +90,7 @@ export function ListingGrid({
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
-            <FilterChips matches={matches} filters={filters} onChange={onChangeFilters} />
+            <FilterChips matches={matches} filters={latestFilters} onChange={onChangeFilters} />
             {notice && <View style={styles.notice}>{notice}</View>}
           </>
         }
