@@ -1,11 +1,15 @@
+import { join } from 'node:path';
 import { defineConfig } from 'tsup';
+import { copyFonts } from './scripts/copy-fonts';
 
-export default defineConfig({
+export default defineConfig(({ outDir = 'dist/server' }) => ({
   entry: ['server/cli.ts'],
-  outDir: 'dist/server',
+  outDir,
   format: 'esm',
   target: 'node20',
   clean: true,
   // A workspace of TypeScript sources, which an installed release does not have.
   noExternal: [/^@tidecall\/domain/],
-});
+  env: { BUNDLED_FONTS: 'fonts/' },
+  onSuccess: () => copyFonts(join(outDir, 'fonts')),
+}));

@@ -18,6 +18,7 @@ const schema = z
     DEV_DATABASE: choice('file', 'memory', 'real').default('file'),
     DEV_MAIL: choice('local', 'real').default('local'),
     DEV_SMS: choice('local', 'real').default('local'),
+    DEV_PAYMENTS: choice('local', 'real').default('local'),
     DEV_SAMPLE: choice('on', 'off').optional(),
     DEV_LAN_ADDRESS: z.ipv4('must be an IPv4 address').optional(),
   })
@@ -27,6 +28,7 @@ const schema = z
     database: env.DEV_DATABASE,
     mail: env.DEV_MAIL,
     sms: env.DEV_SMS,
+    payments: env.DEV_PAYMENTS,
     // A real database gets made-up orders only when that is asked for by name.
     sample: env.DEV_SAMPLE ? env.DEV_SAMPLE === 'on' : env.DEV_DATABASE !== 'real',
     lanAddress: env.DEV_LAN_ADDRESS,

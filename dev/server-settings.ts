@@ -1,12 +1,15 @@
 import { fromRoot } from '../scripts/paths';
 import { readSettings, type Settings } from '../server/settings';
 import type { DevSettings } from './dev-settings';
+import type { Processor } from './processor/start-processor';
 import { OPERATOR, SELLER } from './sample/data/people';
 
 export const DATABASE_FILE = 'data/dev.db';
 
 interface Surroundings {
   mailboxUrl: string;
+  /** The card processor's stand-in, if it is running. */
+  processor?: Processor;
   /** Given when a phone has to reach the server. Otherwise it listens on loopback alone. */
   lanAddress?: string;
 }
@@ -18,7 +21,7 @@ interface Surroundings {
 export function serverSettings(
   env: NodeJS.ProcessEnv,
   dev: DevSettings,
-  { mailboxUrl, lanAddress }: Surroundings,
+  { mailboxUrl, processor, lanAddress }: Surroundings,
 ): Settings {
   return readSettings({
     ...env,
@@ -33,5 +36,6 @@ export function serverSettings(
     ...(dev.database === 'memory' && { DATABASE_URL: 'sqlite::memory:' }),
     ...(dev.mail === 'local' && { SMTP_URL: mailboxUrl }),
     ...(dev.sms === 'local' && { SMS_MODULE: fromRoot('dev/sms.ts') }),
+    ...processor?.env,
   });
 }

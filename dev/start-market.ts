@@ -6,6 +6,7 @@ import type { DevSettings } from './dev-settings';
 import { startMailbox } from './mailbox';
 import { onMessage, recordMessage, signInCodeOf, type Message } from './messages';
 import { createDevPage } from './page/create-dev-page';
+import { startProcessor } from './processor/start-processor';
 import { stockMarket } from './sample/stock-market';
 import { DATABASE_FILE, serverSettings } from './server-settings';
 import { prepareWebApp } from './web/prepare-web-app';
@@ -24,12 +25,19 @@ const WHERE_DATA_IS = {
 /** Starts the real server and the web app, with the stand-ins and the dev page around them. */
 export async function startMarket(dev: DevSettings, lanAddress?: string): Promise<DevMarket> {
   const mailbox = await startMailbox((mail) => recordMessage({ channel: 'Mail', ...mail }));
-  const settings = serverSettings(process.env, dev, { mailboxUrl: mailbox.url, lanAddress });
+  const processor = dev.payments === 'local' ? await startProcessor(lanAddress) : undefined;
+  const settings = serverSettings(process.env, dev, {
+    mailboxUrl: mailbox.url,
+    processor,
+    lanAddress,
+  });
+  const apiUrl = `http://127.0.0.1:${dev.port}/api`;
+  if (processor) processor.webhookUrl = `${apiUrl}/payments/webhook`;
   const webRoot = await prepareWebApp();
 
   const page = await createDevPage({
     appUrl: settings.publicUrl,
-    apiUrl: `http://127.0.0.1:${dev.port}/api`,
+    apiUrl,
     dev,
   });
   // Before the data is opened: a second `npm run dev` should stop here, having changed nothing.
@@ -58,7 +66,7 @@ export async function startMarket(dev: DevSettings, lanAddress?: string): Promis
     appUrl: settings.publicUrl,
     async close() {
       await Promise.all([page.close(), server.close()]);
-      await mailbox.close();
+      await Promise.all([mailbox.close(), processor?.close()]);
     },
   };
 }

@@ -17,6 +17,8 @@ export const PAYMENT_WORDS: Record<PaymentMethod, { name: string; phrase: string
   e_transfer: { name: 'E-transfer', phrase: 'by e-transfer' },
 };
 
+export const WITH_THE_BANK = 'The bank is still deciding on this payment. Check again in a minute.';
+
 const DAYS_TO_PAY = 14;
 
 export function invoiceDates(issuedAt: number): Pick<Invoice, 'issueDate' | 'dueDate'> {

@@ -54,7 +54,3 @@ export function lotSeries(harvestedAt: number): string {
   const day = dayOf(harvestedAt);
   return `LT-${day.slice(2, 4)}${day.slice(5, 7)}`;
 }
-
-export function lotCode(series: string, count: number): string {
-  return `${series}-${String(count).padStart(4, '0')}`;
-}

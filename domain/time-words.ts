@@ -29,6 +29,11 @@ export function formatLongDay(day: Day): string {
   return spell(day, 'EEEE, MMMM d, yyyy');
 }
 
+/** "January 9, 2027" */
+export function formatDate(day: Day): string {
+  return spell(day, 'MMMM d, yyyy');
+}
+
 /** "Today", "Tomorrow", "Yesterday" or "Sat, Jan 9" */
 export function formatNearDay(day: Day, today: Day): string {
   return ['Yesterday', 'Today', 'Tomorrow'][daysBetween(today, day) + 1] ?? formatDay(day);

@@ -17,3 +17,8 @@ export function countOf(count: number, one: string, many = `${one}s`): string {
 export function asSentence(text: string): string {
   return /[.!?。]$/.test(text) ? text : `${text}.`;
 }
+
+/** "LT-2701-0147" or "INV-2027-0042" */
+export function serialNumber(series: string, count: number): string {
+  return `${series}-${String(count).padStart(4, '0')}`;
+}

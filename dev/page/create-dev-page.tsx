@@ -1,14 +1,11 @@
-import { createRequire } from 'node:module';
-import { dirname } from 'node:path';
-import { fastifyStatic } from '@fastify/static';
 import { fastify, type FastifyInstance } from 'fastify';
 import { renderToStaticMarkup } from 'react-dom/server';
-import { fromRoot } from '../../scripts/paths';
 import { messageOf } from '../../scripts/progress';
 import type { DevSettings } from '../dev-settings';
 import { recentMessages } from '../messages';
 import { messageRoutes } from './message-routes';
 import { SAMPLE_ROLES } from './sample-roles';
+import { serveStyles } from './serve-styles';
 import { fetchSignInLink } from './sign-in-link';
 import { Page } from './views/page';
 
@@ -18,7 +15,6 @@ interface DevPageOptions {
   dev: DevSettings;
 }
 
-const FONTS = dirname(createRequire(import.meta.url).resolve('@expo-google-fonts/montserrat'));
 const HTML = 'text/html; charset=utf-8';
 
 export async function createDevPage(options: DevPageOptions): Promise<FastifyInstance> {
@@ -36,8 +32,7 @@ export async function createDevPage(options: DevPageOptions): Promise<FastifyIns
     return reply.code(403).send('Open this page at 127.0.0.1.');
   });
 
-  await page.register(fastifyStatic, { root: fromRoot('dev/page/public'), prefix: '/public' });
-  await page.register(fastifyStatic, { root: FONTS, prefix: '/fonts', decorateReply: false });
+  await serveStyles(page);
   await page.register(messageRoutes, { prefix: '/messages' });
 
   page.get('/', (_, reply) => reply.type(HTML).header('cache-control', 'no-store').send(render()));

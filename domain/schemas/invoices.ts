@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { LIMITS } from '../limits';
 import { idField, noteField, optionalNameField } from './fields';
 import { marketSchema } from './market';
 import { orderLineSchema } from './orders';
@@ -105,7 +106,12 @@ export type Balance = z.output<typeof balanceSchema>;
 const NO_REASON = 'Give the reason. The restaurant will see it.';
 
 export const reasonSchema = z.object({
-  reason: z.string(NO_REASON).pipe(noteField.unwrap()).pipe(z.string(NO_REASON)),
+  reason: z
+    .string(NO_REASON)
+    .pipe(noteField.unwrap())
+    .pipe(
+      z.string(NO_REASON).max(LIMITS.reasonLength, 'Keep a reason to 500 characters or fewer.'),
+    ),
 });
 export type Reason = z.output<typeof reasonSchema>;
 

@@ -25,6 +25,8 @@ export interface Payment {
   reason: string | null;
 }
 
+export type CancelReason = 'requested_by_customer' | 'abandoned';
+
 /** The processor did not answer, or not in a way that can be relied on. */
 export class ProcessorError extends Error {}
 
@@ -34,7 +36,7 @@ export interface PaymentProcessor {
   /** Null if no payment has this id. */
   lookUp(id: string, signal?: AbortSignal): Promise<Payment | null>;
   /** Only asks. It may be too late, so a look-up has to say how the payment ended. */
-  cancel(id: string, reason: 'requested_by_customer' | 'abandoned'): Promise<void>;
+  cancel(id: string, reason: CancelReason): Promise<void>;
   /** Null unless the processor signed it. An event that is about no payment has no id. */
   readWebhook(body: Buffer, headers: IncomingHttpHeaders): { paymentId?: string } | null;
 }

@@ -4,8 +4,10 @@ import type { Context } from '../context';
 import { accountRoutes } from '../modules/accounts/routes';
 import { aggregationRoutes } from '../modules/aggregation/routes';
 import { deskRoutes } from '../modules/desk/routes';
+import { deliveryRoutes } from '../modules/deliveries/routes';
 import { harvestRoutes } from '../modules/harvest/routes';
 import { harvesterRoutes } from '../modules/harvesters/routes';
+import { invoiceRoutes } from '../modules/invoices/routes';
 import { listingRoutes } from '../modules/listings/routes';
 import { weekRoutes } from '../modules/listings/week-routes';
 import { lotRoutes } from '../modules/lots/routes';
@@ -13,6 +15,7 @@ import { marketRoutes } from '../modules/market/routes';
 import { noticeRoutes } from '../modules/notices/routes';
 import { orderRoutes } from '../modules/orders/routes';
 import { peopleRoutes } from '../modules/people/routes';
+import { paymentRoutes } from '../modules/payments/routes';
 import { restaurantRoutes } from '../modules/restaurants/routes';
 import { notFound } from '../refuse';
 import { guardRoutes } from './guard-routes';
@@ -31,6 +34,9 @@ const MODULES = [
   aggregationRoutes,
   harvestRoutes,
   lotRoutes,
+  deliveryRoutes,
+  invoiceRoutes,
+  paymentRoutes,
   noticeRoutes,
 ];
 

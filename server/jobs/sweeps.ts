@@ -1,10 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR, SECOND } from '@tidecall/domain/calendar';
+import { HOUR, MINUTE, SECOND } from '@tidecall/domain/calendar';
 import type { Context } from '../context';
 import { forgetExpired } from '../modules/accounts/forget-expired';
 import { chaseSilentRequests } from '../modules/harvest/chase-silent-requests';
 import { closeDueListings } from '../modules/listings/close-due-listings';
 import { sendOutbox } from '../modules/notices/send-outbox';
+import { sweepPayments } from '../modules/payments/sweep-payments';
 
 /** Finds its work in the database, so it catches up after downtime and may run on every server. */
 interface Sweep {
@@ -16,6 +17,7 @@ interface Sweep {
 const SWEEPS: Sweep[] = [
   { run: closeDueListings, every: SECOND },
   { run: chaseSilentRequests, every: 3 * SECOND },
+  { run: sweepPayments, every: MINUTE },
   { run: forgetExpired, every: HOUR },
   { run: sendOutbox, every: SECOND },
 ];

@@ -2,9 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { catchBar, countProblem, harvestTimeProblem } from '@tidecall/domain/harvest-rules';
 import { toThousandths } from '@tidecall/domain/quantity';
 import { Refusal } from '@tidecall/domain/refusal';
-import { lotCode, lotSeries } from '@tidecall/domain/request-states';
+import { lotSeries } from '@tidecall/domain/request-states';
 import type { User } from '@tidecall/domain/schemas/accounts';
 import type { Lot, NewLot } from '@tidecall/domain/schemas/harvest';
+import { serialNumber } from '@tidecall/domain/words';
 import type { Context } from '../../context';
 import { newId, toInstant } from '../../database/columns';
 import { nextCount } from '../../database/next-count';
@@ -20,7 +21,7 @@ import { shareCatch } from './share-catch';
 async function insertLot(tx: Tx, harvesterId: string, record: NewLot): Promise<Lot> {
   const id = newId();
   const series = lotSeries(Date.parse(record.harvestedAt));
-  const code = lotCode(series, await nextCount(tx, series));
+  const code = serialNumber(series, await nextCount(tx, series));
   const actualQty = toThousandths(record.actualQty);
   await tx.db
     .insertInto('lots')

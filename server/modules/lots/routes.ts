@@ -1,9 +1,12 @@
 import { lotChangeSchema, lotSchema, newLotSchema } from '@tidecall/domain/schemas/harvest';
+import { restaurantFilterSchema } from '@tidecall/domain/schemas/invoices';
 import { pageOf, pageQuerySchema } from '@tidecall/domain/schemas/pages';
 import type { Context } from '../../context';
 import { idParams, type Api } from '../../http/api';
+import { sendPdf } from '../../http/send-pdf';
 import { correctLot } from './correct-lot';
 import { listLots } from './list-lots';
+import { printLotCard } from './print-lot-card';
 import { readLot } from './read-lot';
 import { recordCatch } from './record-catch';
 
@@ -30,6 +33,17 @@ export function lotRoutes(api: Api, context: Context): void {
     config: { access: 'signed-in' },
     schema: { summary: 'Read a lot that you caught or bought', params: idParams, response },
     handler: ({ user, params }) => readLot(context, user, params.id),
+  });
+
+  api.get('/lots/:id/pdf', {
+    config: { access: 'signed-in' },
+    schema: {
+      summary: "Download a lot's traceability card",
+      params: idParams,
+      querystring: restaurantFilterSchema,
+    },
+    handler: async ({ user, params, query }, reply) =>
+      sendPdf(reply, await printLotCard(context, user, params.id, query)),
   });
 
   api.patch('/lots/:id', {

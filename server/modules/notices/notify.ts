@@ -16,6 +16,8 @@ export interface News extends Omit<Letter, 'link'> {
   record: NoticeRecord | null;
   /** For news of another record that also belongs to an order. */
   orderId?: string;
+  /** One more address for its letter, which may belong to no account. */
+  copyTo?: string;
 }
 
 const LINK_LABELS: Record<NoticeRecord['type'], string> = {
@@ -26,7 +28,7 @@ const LINK_LABELS: Record<NoticeRecord['type'], string> = {
   person: 'Review the request',
 };
 
-function letterOf({ to, record, orderId, ...words }: News): Letter {
+function letterOf({ to, record, orderId, copyTo, ...words }: News): Letter {
   const label = record ? LINK_LABELS[record.type] : 'Open Tidecall';
   return { ...words, link: { label, path: noticePath(record) } };
 }
@@ -57,7 +59,8 @@ export async function notify(tx: Tx, allNews: News[]): Promise<void> {
   for (const group of groupBy(allNews, (news) => JSON.stringify(news.to)).values()) {
     const { users, contacts } = await findRecipients(tx, group[0].to);
     for (const news of group) {
-      for (const to of contacts) envelopes.push({ to, letter: letterOf(news) });
+      const addresses = new Set(contacts.concat(news.copyTo ?? []));
+      for (const to of addresses) envelopes.push({ to, letter: letterOf(news) });
       for (const { id, pushToken } of users) {
         const notice = noticeOf(news, id, tx.now);
         notices.push(notice);

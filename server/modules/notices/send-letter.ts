@@ -1,4 +1,5 @@
 import { isEmail } from '@tidecall/domain/contact';
+import { printInvoice } from '../../adapters/pdf/print';
 import type { Context } from '../../context';
 import type { Letter } from './letter';
 import { letterHtml } from './letter-html';
@@ -25,5 +26,6 @@ export async function sendLetter(context: Context, to: string, letter: Letter): 
     subject: letter.subject,
     text: [letter.subject, letter.message, facts, link, signature].filter(Boolean).join('\n\n'),
     html: letterHtml(letter, url, signature),
+    ...(letter.invoice && { attachments: [await printInvoice(context, letter.invoice)] }),
   });
 }

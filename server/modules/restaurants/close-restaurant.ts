@@ -20,6 +20,20 @@ export async function closeRestaurant(tx: Tx, id: string): Promise<void> {
     );
   }
 
+  const invoice = await tx.db
+    .selectFrom('invoices')
+    .select('number')
+    .where('restaurantId', '=', id)
+    .where('standing', '=', 'unpaid')
+    .limit(1)
+    .executeTakeFirst();
+  if (invoice) {
+    throw new Refusal(
+      'conflict',
+      `Invoice ${invoice.number} is still open. You can delete your account once it is paid.`,
+    );
+  }
+
   await tx.db
     .updateTable('restaurants')
     .set({ closedAt: toInstant(tx.now), orderingPaused: 1, phone: null, deliveryNotes: null })

@@ -6,13 +6,13 @@ import type { Tx } from '../../database/transact';
 import { notFound } from '../../refuse';
 
 /** By name. Two towns have few enough to send at once and search on the phone. */
-export async function findRestaurants({ db }: Context, id?: string): Promise<Restaurant[]> {
+export async function findRestaurants({ db }: Context, ids?: string[]): Promise<Restaurant[]> {
   const rows = await db
     .selectFrom('restaurants')
     .leftJoin('users', 'users.id', 'restaurants.ownerUserId')
     .selectAll('restaurants')
     .select(['users.displayName as ownerName', 'users.contact as ownerContact'])
-    .where((eb) => eb.and({ 'restaurants.id': id }))
+    .where((eb) => eb.and(ids ? [eb('restaurants.id', 'in', ids)] : []))
     .orderBy((eb) => eb.fn('lower', ['restaurants.name']))
     .orderBy('restaurants.id')
     .execute();
@@ -20,7 +20,7 @@ export async function findRestaurants({ db }: Context, id?: string): Promise<Res
 }
 
 export async function getRestaurant(context: Context, id: string): Promise<Restaurant> {
-  const [restaurant] = await findRestaurants(context, id);
+  const [restaurant] = await findRestaurants(context, [id]);
   if (!restaurant) throw notFound('restaurant');
   return restaurant;
 }

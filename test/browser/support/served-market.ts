@@ -2,7 +2,8 @@ import { createServer } from 'node:http';
 import { listenOnLoopback } from '../../../dev/listen-on-loopback';
 import { startMailbox, type ReceivedMail } from '../../../dev/mailbox';
 import { createSmtpSender } from '../../../server/adapters/smtp';
-import { openMarket, type Market } from '../../support/market';
+import type { Market } from '../../support/market';
+import { openCardMarket, type CardMarket } from '../../support/processor';
 import type { ServerOptions } from '../../support/server';
 import { onTestFinished } from './test-lifetime';
 
@@ -11,7 +12,7 @@ export const TUESDAY_MORNING = '2027-01-05T16:00:00.000Z';
 
 const TICK_MS = 20;
 
-export interface ServedMarket extends Market {
+export interface ServedMarket extends CardMarket {
   url: string;
   /** Each mail as it came out of a real SMTP server, oldest first. */
   mailbox: ReceivedMail[];
@@ -28,12 +29,13 @@ export async function serveMarket(options: ServerOptions): Promise<ServedMarket>
   const port = await listenOnLoopback(http);
   const url = `http://127.0.0.1:${port}`;
 
-  const market = await openMarket({
+  const market = await openCardMarket({
     ...options,
     env: { PUBLIC_URL: url, ...options.env },
     parts: { webRoot: process.env.TEST_WEB_ROOT, ...options.parts },
   });
   http.on('request', market.app.routing);
+  market.processor.webhookUrl = `${url}/api/payments/webhook`;
   runClock(market.clock);
   const mailbox = await relayBySmtp(market);
 

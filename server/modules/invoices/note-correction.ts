@@ -1,0 +1,14 @@
+import type { Correction } from '@tidecall/domain/schemas/invoices';
+import { newId, toInstant } from '../../database/columns';
+import type { Tx } from '../../database/transact';
+
+export async function noteCorrection(
+  { db, now }: Tx,
+  invoiceId: string,
+  correction: Omit<Correction, 'createdAt'>,
+): Promise<void> {
+  await db
+    .insertInto('invoiceCorrections')
+    .values({ ...correction, id: newId(), invoiceId, createdAt: toInstant(now) })
+    .execute();
+}
