@@ -39,7 +39,11 @@ async function start(now: number) {
   await stockMarket(db, settings, now);
   await closeDueListings(at(now));
   const monday = weekOf(dayOf(now));
-  const thisWeek = (await readWeek(at(now), 'operator', monday)).items;
+  // Those that have been caught are the van's, and no longer offers.
+  const lots = await db.selectFrom('lots').select('listingId').execute();
+  const thisWeek = (await readWeek(at(now), 'operator', monday)).items.filter(
+    ({ id }) => !lots.some(({ listingId }) => listingId === id),
+  );
   const nextWeek = (await readWeek(at(now), 'operator', addDays(monday, 7))).items;
   return { thisWeek, nextWeek };
 }

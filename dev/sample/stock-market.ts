@@ -2,11 +2,12 @@ import type { Database } from '../../server/database/tables';
 import type { Settings } from '../../server/settings';
 import { gatherPeople } from './gather-people';
 import { openLedger } from './ledger';
+import { runTheVan } from './run-the-van';
 import { stockWeeks } from './stock-weeks';
 import { createTimeline, type Timeline } from './timeline';
 
 /** Oldest first. Each runs at every start, and adds only what is missing. */
-const CHAPTERS: ((timeline: Timeline) => Promise<void>)[] = [gatherPeople, stockWeeks];
+const CHAPTERS: ((timeline: Timeline) => Promise<void>)[] = [gatherPeople, runTheVan, stockWeeks];
 
 /** Makes the made-up market, or brings the one in the database back to life as of `now`. */
 export async function stockMarket(db: Database, settings: Settings, now: number): Promise<void> {

@@ -1,5 +1,5 @@
-import { toThousandths } from '@tidecall/domain/quantity';
 import type { Order } from '@tidecall/domain/schemas/orders';
+import { deliver } from './deliveries';
 import { openMarket } from './market';
 
 /** Two restaurants have ordered 6 kg each in the same millisecond, and the request for 12 is out. */
@@ -17,13 +17,7 @@ export async function openWithTwoOrders() {
   const linesNow = async () => (await ordersNow()).flatMap((order) => order.lines);
   const shares = async () => (await linesNow()).map((line) => line.confirmedQty);
 
-  /** Leaves the one mark of a delivery that the harvest's rules look at. */
-  const markDelivered = ({ id }: Order, qty: number) =>
-    market.db
-      .updateTable('orderLines')
-      .set({ deliveredQty: toThousandths(qty) })
-      .where('orderId', '=', id)
-      .execute();
+  const markDelivered = (order: Order, qty: number) => deliver(market, order, [qty], true);
 
   return {
     ...market,

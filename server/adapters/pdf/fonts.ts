@@ -53,5 +53,8 @@ export function runsOf(text: string, weight: Weight = 'medium'): Run[] {
     if (last?.font === open(face)) last.text += letter;
     else runs.push({ font: open(face), text: letter });
   }
+  // A space before an emoji that was left out would push the line off centre.
+  const end = runs.at(-1);
+  if (end) end.text = end.text.trimEnd();
   return runs;
 }
