@@ -7,6 +7,7 @@ import { startMailbox } from './mailbox';
 import { onMessage, recordMessage, signInCodeOf, type Message } from './messages';
 import { createDevPage } from './page/create-dev-page';
 import { startProcessor } from './processor/start-processor';
+import { createPushRelay } from './push/push-relay';
 import { stockMarket } from './sample/stock-market';
 import { DATABASE_FILE, serverSettings } from './server-settings';
 import { prepareWebApp } from './web/prepare-web-app';
@@ -50,7 +51,9 @@ export async function startMarket(dev: DevSettings, lanAddress?: string): Promis
   if (dev.sample) {
     await withProgress('Stocking the sample market', () => stockMarket(db, settings, Date.now()));
   }
-  const server = await serve(settings, { db, webRoot });
+  const push = createPushRelay();
+  const server = await serve(settings, { db, webRoot, onNotice: push.onNotice });
+  push.attach(server.http);
 
   onMessage(printCode);
   console.log(`
@@ -65,6 +68,7 @@ export async function startMarket(dev: DevSettings, lanAddress?: string): Promis
   return {
     appUrl: settings.publicUrl,
     async close() {
+      push.hangUp();
       await Promise.all([page.close(), server.close()]);
       await Promise.all([mailbox.close(), processor?.close()]);
     },

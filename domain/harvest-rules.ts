@@ -1,6 +1,7 @@
 import { formatQty, suitsUnit } from './quantity';
 import type { Role } from './schemas/accounts';
 import type { HarvestRequest } from './schemas/harvest';
+import { readQuantity, type Reading } from './typed-number';
 import type { Unit } from './units';
 
 // Each function says why something cannot be done, if it cannot.
@@ -26,6 +27,13 @@ export function resendRequestBar(request: HarvestRequest): string | undefined {
 
 export function countProblem(qty: number, unit: Unit): string | undefined {
   return suitsUnit(qty, unit) ? undefined : 'That does not come to whole pieces.';
+}
+
+/** A typed quantity that can be landed. */
+export function readCount(text: string, unit: Unit): Reading<number> {
+  const reading = readQuantity(text, unit);
+  const problem = countProblem(reading.value ?? 0, unit);
+  return problem ? { problem } : reading;
 }
 
 export function answerProblem(request: HarvestRequest, qty: number): string | undefined {

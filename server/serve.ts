@@ -1,3 +1,4 @@
+import type { Server } from 'node:http';
 import { systemClock } from './adapters/clock';
 import { createHyperswitch } from './adapters/hyperswitch';
 import { loadSmsSender } from './adapters/sms';
@@ -11,6 +12,7 @@ import type { Settings } from './settings';
 export interface RunningServer {
   /** Where it listens. */
   url: string;
+  http: Server;
   context: Context;
   /** Finishes the requests and sweeps under way, then closes the database. */
   close(): Promise<void>;
@@ -41,6 +43,7 @@ export async function serve(
 
   return {
     url,
+    http: app.server,
     context,
     async close() {
       await Promise.all([app.close(), stopSweeps()]);

@@ -19,7 +19,7 @@ const baseQuery: BaseQueryFn<Call, unknown, Failure> = callServer;
 /** Each feature adds its own endpoints. What is cached shows at once, and is then asked for again. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Me', 'Restaurant', 'Listing', 'Order'],
+  tagTypes: ['Me', 'Restaurant', 'Listing', 'Order', 'Request', 'Lot', 'Notice'],
   // Answers that no screen is using are the offline cache.
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,

@@ -2,6 +2,8 @@ import { combineReducers, configureStore, createListenerMiddleware } from '@redu
 import { persistStore } from 'redux-persist';
 import { favouritesSlice } from '@/features/availability/favourites-slice';
 import { cartSlice } from '@/features/cart/cart-slice';
+import { catchDraftsSlice } from '@/features/harvest/catch-drafts-slice';
+import { pushSlice } from '@/features/notices/push-slice';
 import { sessionSlice } from '@/features/session/session-slice';
 import { appearanceSlice } from '@/features/settings/appearance-slice';
 import { toast } from '@/services/toast';
@@ -20,6 +22,8 @@ export const store = configureStore({
     cart: keptOnDevice('cart', cartSlice.reducer),
     favourites: keptOnDevice('favourites', favouritesSlice.reducer),
     appearance: keptOnDevice('appearance', appearanceSlice.reducer),
+    catchDrafts: keptOnDevice('catchDrafts', catchDraftsSlice.reducer),
+    push: pushSlice.reducer,
   }),
   // Both checks walk the whole cache on every action, and redux-persist's actions hold functions.
   middleware: (defaults) =>

@@ -24,15 +24,17 @@ export function statusWords(order: Order): StatusWords {
   return isUnfilled(order) ? { label: 'Not filled', tone: 'bad' } : STATUS_WORDS[order.status];
 }
 
-export const SHORTFALL_WORDS: Record<NonNullable<OrderLine['shortfall']>, string> = {
-  withdrawn: "This listing was withdrawn. You won't be charged for it.",
-  short_answer: 'The harvester has less than was ordered. Earlier orders are filled first.',
-  short_catch: 'The catch was smaller than expected. Earlier orders are filled first.',
-};
+export function isCharged(order: Order): boolean {
+  return order.status !== 'cancelled' && !isUnfilled(order);
+}
 
-/** What a line comes to, by the best that is known of its quantity. */
+/** The best that is known of a line's quantity. */
+export function expectedQty(line: OrderLine): number {
+  return line.deliveredQty ?? line.confirmedQty ?? line.requestedQty;
+}
+
 export function expectedAmount(line: OrderLine): number {
-  return lineAmount(line.deliveredQty ?? line.confirmedQty ?? line.requestedQty, line.unitPrice);
+  return lineAmount(expectedQty(line), line.unitPrice);
 }
 
 export function stepsOf(order: Order): Step[] {
@@ -44,9 +46,11 @@ export function stepsOf(order: Order): Step[] {
   });
   const placed = step('Placed', order.createdAt);
   if (order.status === 'cancelled') return [placed, step('Cancelled', order.cancelledAt)];
+  const sent = step('Sent to boat', order.forwardedAt);
+  if (isUnfilled(order)) return [placed, sent, step('Not filled', order.confirmedAt)];
   return [
     placed,
-    step('Sent to boat', order.forwardedAt),
+    sent,
     step('Confirmed', order.confirmedAt),
     step('Delivered', order.deliveredAt, formatWeekday(order.deliveryDate)),
   ];

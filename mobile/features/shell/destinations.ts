@@ -27,6 +27,21 @@ export const TABS: readonly Tab[] = [
     roles: ['buyer'],
   },
   { route: '(buyer)/cart', href: '/cart', name: 'Cart', icon: 'basket', roles: ['buyer'] },
+  { route: '(buyer)/orders', href: '/orders', name: 'Orders', icon: 'cube', roles: ['buyer'] },
+  {
+    route: '(harvester)/requests',
+    href: '/requests',
+    name: 'Requests',
+    icon: 'boat',
+    roles: ['harvester'],
+  },
+  {
+    route: '(harvester)/catches',
+    href: '/catches',
+    name: 'Catches',
+    icon: 'fish',
+    roles: ['harvester'],
+  },
   { route: 'settings', href: '/settings', name: 'Settings', icon: 'settings', roles: MEMBERS },
 ];
 
@@ -41,11 +56,25 @@ export const PAGES: Record<string, readonly Stage[]> = {
 
   '(buyer)/listing/[id]': ['buyer'],
   '(buyer)/restaurant': ['buyer'],
-  'order/[id]': ['buyer'],
+  'order/[id]': ['buyer', 'operator'],
+
+  'request/[id]/index': ['harvester', 'operator'],
+  'request/[id]/catch': ['harvester', 'operator'],
+  'catch/[id]/index': ['harvester', 'operator'],
+  'catch/[id]/correct': ['harvester', 'operator'],
+  inbox: MEMBERS,
 };
 
 export function tabsOf(stage: Stage): Tab[] {
   return TABS.filter(({ roles }) => roles.includes(stage));
+}
+
+export function opensFor(path: string, stage: Stage): path is Href & string {
+  const pages = Object.keys(PAGES).filter((route) => PAGES[route]?.includes(stage));
+  return [...pages, ...tabsOf(stage).map(({ route }) => route)].some((route) => {
+    const pattern = route.replace(/\(\w+\)\/?|\/index$/g, '').replace(/\[\w+\]/g, '[^/]+');
+    return pattern !== '' && new RegExp(`^/${pattern}$`).test(path);
+  });
 }
 
 const FIRST_STEPS: Partial<Record<Stage, Href>> = {

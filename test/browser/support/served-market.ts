@@ -1,6 +1,7 @@
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import { listenOnLoopback } from '../../../dev/listen-on-loopback';
 import { startMailbox, type ReceivedMail } from '../../../dev/mailbox';
+import { createPushRelay } from '../../../dev/push/push-relay';
 import { createSmtpSender } from '../../../server/adapters/smtp';
 import type { Market } from '../../support/market';
 import { openCardMarket, type CardMarket } from '../../support/processor';
@@ -14,6 +15,7 @@ const TICK_MS = 20;
 
 export interface ServedMarket extends CardMarket {
   url: string;
+  http: Server;
   /** Each mail as it came out of a real SMTP server, oldest first. */
   mailbox: ReceivedMail[];
   /** Closes the port and its connections. The test's own API calls still work. */
@@ -29,10 +31,13 @@ export async function serveMarket(options: ServerOptions): Promise<ServedMarket>
   const port = await listenOnLoopback(http);
   const url = `http://127.0.0.1:${port}`;
 
+  const push = createPushRelay();
+  push.attach(http);
+
   const market = await openCardMarket({
     ...options,
     env: { PUBLIC_URL: url, ...options.env },
-    parts: { webRoot: process.env.TEST_WEB_ROOT, ...options.parts },
+    parts: { webRoot: process.env.TEST_WEB_ROOT, onNotice: push.onNotice, ...options.parts },
   });
   http.on('request', market.app.routing);
   market.processor.webhookUrl = `${url}/api/payments/webhook`;
@@ -40,13 +45,14 @@ export async function serveMarket(options: ServerOptions): Promise<ServedMarket>
   const mailbox = await relayBySmtp(market);
 
   function stop(): Promise<void> {
+    push.hangUp();
     return new Promise((resolve) => http.close(() => resolve()).closeAllConnections());
   }
   async function restart(): Promise<void> {
     await listenOnLoopback(http, port);
   }
   onTestFinished(stop);
-  return { ...market, url, mailbox, stop, restart };
+  return { ...market, url, http, mailbox, stop, restart };
 }
 
 /** The app counts down from the server's time, and would jump back at every poll if that stood. */

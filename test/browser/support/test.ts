@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import {
   test as base,
   expect,
@@ -23,6 +24,8 @@ interface Fixtures {
   market: ServedMarket;
   /** A window with storage of its own, signed in as the person, or as no one. */
   openWindow: (person?: { token: string }, options?: WindowOptions) => Promise<Page>;
+  /** A window that allows notifications, once it is listening for them. */
+  openWithPush: (person: { token: string }, options?: WindowOptions) => Promise<Page>;
   /** A window that signs in as people do, by the link in a mailed code. */
   openByMail: (email: string, options?: BrowserContextOptions) => Promise<Page>;
   allowRefusal: Lookout['allowRefusal'];
@@ -72,6 +75,14 @@ export const test = base.extend<Fixtures>({
     });
     await Promise.all(contexts.map((context) => context.close()));
   },
+
+  openWithPush: ({ market, openWindow }, use) =>
+    use(async (person, options) => {
+      const listening = once(market.http, 'upgrade');
+      const page = await openWindow(person, { ...options, permissions: ['notifications'] });
+      await listening;
+      return page;
+    }),
 
   openByMail: ({ market, openWindow }, use) =>
     use(async (email, options) => {

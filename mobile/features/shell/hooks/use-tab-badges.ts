@@ -1,7 +1,12 @@
 import { selectCartLines } from '@/features/cart/cart-slice';
+import { useNewsCount } from '@/features/notices/hooks/use-news';
 import { useStored } from '@/store/hooks';
 import type { Tab } from '../destinations';
 
 export function useTabBadges(): Partial<Record<Tab['href'], number>> {
-  return { '/cart': useStored((state) => selectCartLines(state).length) };
+  return {
+    '/cart': useStored((state) => selectCartLines(state).length),
+    '/orders': useNewsCount('order'),
+    '/requests': useNewsCount('request'),
+  };
 }

@@ -1,16 +1,8 @@
 import { parse, useLinkingURL } from 'expo-linking';
-import { router, useSegments, type Href } from 'expo-router';
+import { router, useSegments } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import type { Stage } from '@/features/session/session-slice';
-import { PAGES, tabsOf } from '../destinations';
-
-function opensFor(path: string, stage: Stage): path is Href & string {
-  const pages = Object.keys(PAGES).filter((route) => PAGES[route]?.includes(stage));
-  return [...pages, ...tabsOf(stage).map(({ route }) => route)].some((route) => {
-    const pattern = route.replace(/\(\w+\)\/?|\/index$/g, '').replace(/\[\w+\]/g, '[^/]+');
-    return pattern !== '' && new RegExp(`^/${pattern}$`).test(path);
-  });
-}
+import { opensFor } from '../destinations';
 
 /** Someone who follows a link from their mail, and has to sign in first, still ends up there. */
 export function useWantedPage(stage: Stage): void {

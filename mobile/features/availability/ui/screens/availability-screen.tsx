@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/banner';
 import { Loaded } from '@/components/loaded';
 import { Screen } from '@/components/screen';
+import { Bell } from '@/features/notices/ui/components/bell';
 import { AreaMark } from '@/features/restaurant/ui/components/area-mark';
 import { useClock } from '@/hooks/use-clock';
 import { NO_FILTERS, type Filters } from '../../filters';
@@ -57,7 +58,12 @@ export function AvailabilityScreen(): ReactNode {
   return (
     <Screen
       title="Availability"
-      action={<AreaMark />}
+      action={
+        <>
+          <AreaMark />
+          <Bell />
+        </>
+      }
       updatedAt={shown.query.currentData && shown.query.fulfilledTimeStamp}
       header={
         <WeekControls

@@ -1,3 +1,4 @@
+import { SHORTFALL_REASONS } from '@tidecall/domain/allocation';
 import { formatMoney, formatUnitPrice } from '@tidecall/domain/money';
 import { formatQty } from '@tidecall/domain/quantity';
 import type { OrderLine } from '@tidecall/domain/schemas/orders';
@@ -7,7 +8,7 @@ import { Column } from '@/components/layout';
 import { Meter } from '@/components/meter';
 import { SpeciesRow } from '@/components/species-tile';
 import { Text } from '@/components/text';
-import { expectedAmount, SHORTFALL_WORDS } from '../../order-words';
+import { expectedAmount } from '../../order-words';
 
 function progressWords({ requestedQty, confirmedQty, deliveredQty, unit }: OrderLine): string {
   const asked = formatQty(requestedQty, unit);
@@ -20,7 +21,10 @@ export function OrderLineRow({ line }: { line: OrderLine }): ReactNode {
     <Column gap="m">
       <SpeciesRow
         of={line}
-        details={[`${formatUnitPrice(line.unitPrice, line.unit)} · ${line.form}`]}
+        details={[
+          `${formatUnitPrice(line.unitPrice, line.unit)} · ${line.form}`,
+          line.harvesterName,
+        ]}
         trailing={<Text variant="strong">{formatMoney(expectedAmount(line))}</Text>}
       >
         <Text variant="label" colour={line.shortfall ? 'warning' : 'text'}>
@@ -29,7 +33,7 @@ export function OrderLineRow({ line }: { line: OrderLine }): ReactNode {
         {line.shortfall && <Meter part={line.confirmedQty ?? 0} whole={line.requestedQty} />}
       </SpeciesRow>
       {line.shortfall && (
-        <Banner icon="information-circle-outline" message={SHORTFALL_WORDS[line.shortfall]} />
+        <Banner icon="information-circle-outline" message={SHORTFALL_REASONS[line.shortfall]} />
       )}
     </Column>
   );

@@ -10,15 +10,17 @@ import { Slab } from '@/components/slab';
 import { Slabs } from '@/components/slabs';
 import { Tag } from '@/components/tag';
 import { Timeline } from '@/components/timeline';
+import { useSeen } from '@/features/notices/hooks/use-news';
 import { useRestaurantQuery } from '@/features/restaurant/restaurant-api';
 import { DeliverTo } from '@/features/restaurant/ui/components/deliver-to';
-import { usePolling, useRefetchOnReturn } from '@/hooks/use-fresh';
 import { copy } from '@/services/clipboard';
-import { expectedAmount, statusWords, stepsOf } from '../../order-words';
+import { useOrder } from '../../hooks/use-order';
+import { expectedAmount, isCharged, statusWords, stepsOf } from '../../order-words';
 import { useOrderQuery } from '../../orders-api';
 import { CancelSlab } from '../components/cancel-slab';
 import { Estimate } from '../components/estimate';
 import { OrderLineRow } from '../components/order-line-row';
+import { OrderNote } from '../components/order-note';
 
 /** Another order from the same checkout. */
 function PlacedWith({ id }: { id: string }): ReactNode {
@@ -48,13 +50,14 @@ function OrderDetails({
   const aside = (
     <>
       <DeliverTo restaurant={restaurant} />
-      {order.status !== 'cancelled' && <Estimate orders={[order.lines.map(expectedAmount)]} />}
+      {isCharged(order) && <Estimate orders={[order.lines.map(expectedAmount)]} />}
       <CancelSlab order={order} />
     </>
   );
   return (
     <Slabs aside={aside} onRefresh={onRefresh}>
       <Slab>
+        <OrderNote order={order} />
         {order.lines.map((line) => (
           <OrderLineRow key={line.id} line={line} />
         ))}
@@ -62,7 +65,7 @@ function OrderDetails({
       <Slab>
         <Fact
           icon="pricetag-outline"
-          label="Order number"
+          label={`Order number for ${order.restaurantName}`}
           value={number}
           mark="copy-outline"
           onPress={() => copy('Order number', number)}
@@ -77,8 +80,8 @@ function OrderDetails({
 
 export function OrderScreen(): ReactNode {
   const { id, with: placedWith } = useLocalSearchParams<{ id: string; with?: string }>();
-  const query = useOrderQuery(id, usePolling());
-  useRefetchOnReturn(query.refetch);
+  const query = useOrder(id);
+  useSeen('order', id);
   const order = query.currentData;
 
   return (

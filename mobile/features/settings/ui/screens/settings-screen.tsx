@@ -11,6 +11,7 @@ import { Slabs } from '@/components/slabs';
 import { Tag } from '@/components/tag';
 import { Heading, Text } from '@/components/text';
 import { SPACE } from '@/constants/theme';
+import { NotificationsSlab } from '@/features/notices/ui/components/notifications-slab';
 import { useOwnRestaurant } from '@/features/restaurant/hooks/use-own-restaurant';
 import { useMeQuery } from '@/features/session/session-api';
 import { selectUser } from '@/features/session/session-slice';
@@ -71,6 +72,7 @@ export function SettingsScreen({ back }: { back?: boolean }): ReactNode {
             />
           )}
         </Slab>
+        {!back && <NotificationsSlab />}
         <Slab>
           <Heading>Appearance</Heading>
           <Segments

@@ -2,7 +2,8 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
-import { selectStage } from '@/features/session/session-slice';
+import { NewsWatcher } from '@/features/notices/ui/components/news-watcher';
+import { selectStage, selectUser } from '@/features/session/session-slice';
 import { useWidthOf } from '@/hooks/use-width';
 import { useStored } from '@/store/hooks';
 import { PAGES, tabsOf } from '../../destinations';
@@ -17,6 +18,7 @@ const OPTIONS = {
 
 export function PageStack(): ReactNode {
   const stage = useStored(selectStage);
+  const userId = useStored((state) => selectUser(state)?.id);
   const tabs = tabsOf(stage);
   const hasRail = useWidthOf('tablet') && tabs.length > 0;
   const isNewcomer = stage !== 'visitor' && tabs.length === 0;
@@ -24,6 +26,7 @@ export function PageStack(): ReactNode {
 
   return (
     <View style={styles.window}>
+      {tabs.length > 0 && <NewsWatcher key={userId} />}
       {hasRail && <TabLinks rail tabs={tabs} />}
       <View style={[styles.pages, hasRail && styles.besideRail, isNewcomer && styles.narrow]}>
         <Stack screenOptions={OPTIONS}>

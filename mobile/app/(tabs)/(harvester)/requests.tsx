@@ -1,0 +1,1 @@
+export { RequestsScreen as default } from '@/features/harvest/ui/screens/requests-screen';

@@ -1,0 +1,1 @@
+export { CorrectCatchScreen as default } from '@/features/harvest/ui/screens/correct-catch-screen';

@@ -1,0 +1,1 @@
+export { CatchRecordScreen as default } from '@/features/harvest/ui/screens/catch-record-screen';

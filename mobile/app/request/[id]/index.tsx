@@ -1,0 +1,1 @@
+export { RequestScreen as default } from '@/features/harvest/ui/screens/request-screen';
