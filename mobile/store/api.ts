@@ -19,7 +19,18 @@ const baseQuery: BaseQueryFn<Call, unknown, Failure> = callServer;
 /** Each feature adds its own endpoints. What is cached shows at once, and is then asked for again. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Me', 'Restaurant', 'Listing', 'Order', 'Request', 'Lot', 'Notice'],
+  tagTypes: [
+    'Me',
+    'Restaurant',
+    'Listing',
+    'Order',
+    'Request',
+    'Lot',
+    'Notice',
+    'Invoice',
+    'Harvester',
+    'Person',
+  ],
   // Answers that no screen is using are the offline cache.
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
