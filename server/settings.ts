@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DATABASE_URL_FORM } from './database/database-url';
 
 const text = z.string({ error: 'is required' });
 const email = text.toLowerCase().pipe(z.email('must be an e-mail address'));
@@ -22,7 +23,7 @@ const variables = z.object({
   PORT: wholeNumber(0, 65535).default(4000),
   PUBLIC_URL: webAddress.optional(),
   DATABASE_URL: text
-    .regex(/^sqlite:.+/, 'must be "sqlite:" and the path of a file')
+    .regex(DATABASE_URL_FORM, 'must be "sqlite:" and the path of a file, or a postgres:// address')
     .default('sqlite:data/tidecall.db'),
   SMTP_URL: text.pipe(z.url({ protocol: /^smtps?$/, error: 'must be an smtp(s):// address' })),
   MAIL_FROM: text.regex(

@@ -3,7 +3,7 @@
  * tells the sample's records from the user's, even after the user has renamed them.
  */
 import type { Context } from '../../server/context';
-import { transact } from '../../server/database/transact';
+import { transact, type Tx } from '../../server/database/transact';
 import { unlessRefused } from './unless-refused';
 
 type LedgerTables = { sampleLedger: { key: string; value: string } };
@@ -27,20 +27,22 @@ export async function recall({ db }: Context, key: string): Promise<string | und
   return entry?.value;
 }
 
-export async function remember({ db }: Context, key: string, value: string): Promise<void> {
-  await db
-    .withTables<LedgerTables>()
-    .insertInto('sampleLedger')
-    .values({ key, value })
-    .onConflict((conflict) => conflict.column('key').doUpdateSet({ value }))
-    .execute();
+export async function remember(context: Context, key: string, value: string): Promise<void> {
+  await transact(context, ({ db }) =>
+    db
+      .withTables<LedgerTables>()
+      .insertInto('sampleLedger')
+      .values({ key, value })
+      .onConflict((conflict) => conflict.column('key').doUpdateSet({ value }))
+      .execute(),
+  );
 }
 
 /** Makes a record on the first start that asks for this key, and remembers its id under it. */
 export function once(
   context: Context,
   key: string,
-  make: (tx: Context) => Promise<{ id: string }>,
+  make: (tx: Tx) => Promise<{ id: string }>,
 ): Promise<void> {
   const making = transact(context, async (tx) => {
     if (!(await recall(tx, key))) await remember(tx, key, (await make(tx)).id);

@@ -1,5 +1,6 @@
 import { DAY } from '@tidecall/domain/calendar';
 import { toInstant } from '../../server/database/columns';
+import { transact } from '../../server/database/transact';
 import { userOf } from './actions';
 import { BUYERS, HARVESTERS, OPERATOR } from './data/people';
 import { recall, remember } from './ledger';
@@ -13,15 +14,14 @@ export async function readOldNews({ now, at }: Timeline): Promise<void> {
   if (await recall(context, KEY)) return;
   const samplePeople = [OPERATOR, ...Object.values(BUYERS), ...Object.values(HARVESTERS)];
   const users = await Promise.all(samplePeople.map((person) => userOf(context, person)));
-  await context.db
-    .updateTable('notices')
-    .set({ readAt: toInstant(now) })
-    .where(
-      'userId',
-      'in',
-      users.map(({ id }) => id),
-    )
-    .where('createdAt', '<', toInstant(now - DAY))
-    .execute();
+  const ids = users.map(({ id }) => id);
+  await transact(context, ({ db }) =>
+    db
+      .updateTable('notices')
+      .set({ readAt: toInstant(now) })
+      .where('userId', 'in', ids)
+      .where('createdAt', '<', toInstant(now - DAY))
+      .execute(),
+  );
   await remember(context, KEY, toInstant(now));
 }

@@ -75,13 +75,14 @@ async function runPastRounds(timeline: Timeline): Promise<void> {
   }
 
   // Its mail went, and its news was read, weeks ago.
-  const { db } = at(now);
-  await db.deleteFrom('outbox').where('id', '>', before).execute();
-  await db
-    .updateTable('notices')
-    .set({ readAt: toInstant(now) })
-    .where('id', '>', before)
-    .execute();
+  await transact(at(now), async ({ db }) => {
+    await db.deleteFrom('outbox').where('id', '>', before).execute();
+    await db
+      .updateTable('notices')
+      .set({ readAt: toInstant(now) })
+      .where('id', '>', before)
+      .execute();
+  });
 }
 
 async function catchUp(timeline: Timeline): Promise<void> {

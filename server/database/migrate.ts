@@ -1,11 +1,11 @@
-import { Migrator, type Migration } from 'kysely';
+import { Migrator, type Kysely, type Migration } from 'kysely';
 import * as accounts from './migrations/010-accounts';
 import * as listings from './migrations/020-listings';
 import * as harvest from './migrations/030-harvest';
 import * as orders from './migrations/040-orders';
 import * as notices from './migrations/050-notices';
 import * as invoices from './migrations/060-invoices';
-import type { Database } from './tables';
+import type { Tables } from './tables';
 
 // Listed rather than read from their folder, so that they are part of the server's bundle.
 const MIGRATIONS: Record<string, Migration> = {
@@ -18,7 +18,7 @@ const MIGRATIONS: Record<string, Migration> = {
 };
 
 /** Also refuses a database that holds a migration which this version does not know. */
-export async function migrate(db: Database): Promise<void> {
+export async function migrate(db: Kysely<Tables>): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error: cause } = await migrator.migrateToLatest();
   if (cause) throw new Error(`DATABASE_URL cannot be migrated: ${String(cause)}`, { cause });

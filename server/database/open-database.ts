@@ -1,32 +1,34 @@
-import { mkdirSync } from 'node:fs';
-import { dirname } from 'node:path';
-import Sqlite from 'better-sqlite3';
-import { Kysely } from 'kysely';
+import { Kysely, sql, type Dialect } from 'kysely';
+import { sqlitePath } from './database-url';
 import { migrate } from './migrate';
-import { sqliteDialect } from './sqlite-dialect';
-import type { Database, Tables } from './tables';
+import type { Tables } from './tables';
 
-export function sqlitePath(databaseUrl: string): string {
-  return databaseUrl.replace(/^sqlite:/, '');
+/** Only the driver in use is loaded. */
+async function dialectOf(databaseUrl: string): Promise<Dialect> {
+  const path = sqlitePath(databaseUrl);
+  if (path) return (await import('./sqlite-dialect')).sqliteDialect(path);
+  return (await import('./postgres-dialect')).postgresDialect(databaseUrl);
 }
 
-function connect(path: string): Sqlite.Database {
+async function connect(db: Kysely<Tables>): Promise<void> {
   try {
-    mkdirSync(dirname(path), { recursive: true });
-    const connection = new Sqlite(path);
-    connection.pragma('journal_mode = WAL');
-    // An order is on disk before its buyer hears that it was placed.
-    connection.pragma('synchronous = FULL');
-    connection.pragma('foreign_keys = ON');
-    return connection;
+    await sql`select 1`.execute(db);
   } catch (cause) {
-    throw new Error(`DATABASE_URL cannot be opened: ${String(cause)}`, { cause });
+    // A host with several addresses, such as localhost, fails with one error for each.
+    const reason = cause instanceof AggregateError ? cause.errors.join(', ') : String(cause);
+    throw new Error(`DATABASE_URL cannot be opened: ${reason}`, { cause });
   }
 }
 
-/** Opens the database, creating it if need be, and brings its tables up to date. */
-export async function openDatabase(databaseUrl: string): Promise<Database> {
-  const db = new Kysely<Tables>({ dialect: sqliteDialect(connect(sqlitePath(databaseUrl))) });
-  await migrate(db);
-  return db;
+/** Opens the database, creating a SQLite file if need be, and brings its tables up to date. */
+export async function openDatabase(databaseUrl: string): Promise<Kysely<Tables>> {
+  const db = new Kysely<Tables>({ dialect: await dialectOf(databaseUrl) });
+  try {
+    await connect(db);
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
 }

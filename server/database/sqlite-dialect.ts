@@ -1,5 +1,7 @@
+import { mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type Sqlite from 'better-sqlite3';
+import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
   SqliteAdapter,
@@ -8,7 +10,6 @@ import {
   SqliteQueryCompiler,
   type DatabaseConnection,
   type Dialect,
-  type SelectModifierNode,
   type SqliteDatabase,
   type SqliteStatement,
 } from 'kysely';
@@ -28,13 +29,6 @@ class Driver extends SqliteDriver {
   /** Takes the write lock first, so that another process waits instead of failing halfway. */
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
-
-class Compiler extends SqliteQueryCompiler {
-  /** Queries name their row locks for PostgreSQL. Here a transaction already holds every row. */
-  protected override visitSelectModifier(node: SelectModifierNode): void {
-    if (!node.modifier?.startsWith('For')) super.visitSelectModifier(node);
   }
 }
 
@@ -59,10 +53,20 @@ function reusingStatements(connection: Sqlite.Database): SqliteDatabase {
   };
 }
 
-export function sqliteDialect(connection: Sqlite.Database): Dialect {
+function connect(path: string): Sqlite.Database {
+  mkdirSync(dirname(path), { recursive: true });
+  const connection = new Sqlite(path);
+  connection.pragma('journal_mode = WAL');
+  // An order is on disk before its buyer hears that it was placed.
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  return connection;
+}
+
+export function sqliteDialect(path: string): Dialect {
   return {
-    createDriver: () => new Driver({ database: reusingStatements(connection) }),
-    createQueryCompiler: () => new Compiler(),
+    createDriver: () => new Driver({ database: async () => reusingStatements(connect(path)) }),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
     createAdapter: () => new Adapter(),
     createIntrospector: (db) => new SqliteIntrospector(db),
   };

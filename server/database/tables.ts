@@ -9,7 +9,8 @@ import type { OrderTables } from './tables/orders';
 export interface Tables
   extends AccountTables, ListingTables, OrderTables, HarvestTables, InvoiceTables, NoticeTables {}
 
-export type Database = Kysely<Tables>;
+/** It cannot write. That takes a `Tx`, so that no change is made without the market's write lock. */
+export type Database = Omit<Kysely<Tables>, 'insertInto' | 'updateTable' | 'deleteFrom'>;
 
 /** A condition on the named tables, for a module's queries to take from their callers. */
 export type Filter<Table extends keyof Tables> = (

@@ -5,6 +5,7 @@ import { SESSION_LIFE } from '@tidecall/domain/sign-in-rules';
 import type { Context } from '../../context';
 import { toInstant } from '../../database/columns';
 import { compiledLookup } from '../../database/compiled-lookup';
+import { transact } from '../../database/transact';
 import { hashToken } from './secrets';
 
 const findSession = compiledLookup((db, tokenHash) =>
@@ -17,20 +18,22 @@ const findSession = compiledLookup((db, tokenHash) =>
 );
 
 /** Read afresh on every call, so that a changed role or an ended session applies at once. */
-export async function authenticate({ db, clock }: Context, token: string): Promise<User> {
+export async function authenticate(context: Context, token: string): Promise<User> {
   const tokenHash = hashToken(token);
-  const session = await findSession(db, tokenHash);
-  const now = clock.now();
+  const session = await findSession(context.db, tokenHash);
+  const now = context.clock.now();
   const idle = session ? now - Date.parse(session.lastUsedAt) : Infinity;
   if (!session || idle >= SESSION_LIFE) throw new Refusal('signed_out', 'Please sign in again.');
 
   // At most hourly, or every read would wait for the disk.
   if (idle >= HOUR) {
-    await db
-      .updateTable('sessions')
-      .set({ lastUsedAt: toInstant(now) })
-      .where('tokenHash', '=', tokenHash)
-      .execute();
+    await transact(context, ({ db }) =>
+      db
+        .updateTable('sessions')
+        .set({ lastUsedAt: toInstant(now) })
+        .where('tokenHash', '=', tokenHash)
+        .execute(),
+    );
   }
   return session;
 }

@@ -4,7 +4,7 @@ import { transact } from '../../database/transact';
 import { dropHarvesterContact } from '../harvesters/drop-harvester-contact';
 import { closeRestaurant } from '../restaurants/close-restaurant';
 import { keepAnOperator } from './keep-an-operator';
-import { lockUser } from './queries';
+import { getUser } from './queries';
 
 /** Sessions and notices go with the account. Orders, lots and invoices stay, as business records. */
 export function deleteAccount(context: Context, caller: User): Promise<void> {
@@ -13,7 +13,7 @@ export function deleteAccount(context: Context, caller: User): Promise<void> {
     const { id, contact } = caller;
     await dropHarvesterContact(tx, caller);
     await keepAnOperator(tx, id);
-    const { restaurantId } = await lockUser(tx, id);
+    const { restaurantId } = await getUser(tx, id);
     if (restaurantId) await closeRestaurant(tx, restaurantId);
 
     await db.deleteFrom('outbox').where('recipient', '=', contact).execute();

@@ -7,16 +7,15 @@ import { notFound } from '../../refuse';
 export const NO_REQUEST = { requestedRole: null, declinedRole: null };
 
 /** The user as they are now, which may differ from when their call was let in. */
-export function lockUser({ db }: Tx, id: string): Promise<User> {
+export function getUser({ db }: Context, id: string): Promise<User> {
   return db
     .selectFrom('users')
     .selectAll()
     .where('id', '=', id)
-    .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => notFound('account'));
 }
 
-export function saveUser({ db }: Context, id: string, change: Partial<User>): Promise<User> {
+export function saveUser({ db }: Tx, id: string, change: Partial<User>): Promise<User> {
   return db
     .updateTable('users')
     .set(change)

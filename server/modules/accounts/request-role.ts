@@ -3,12 +3,12 @@ import type { Context } from '../../context';
 import { transact } from '../../database/transact';
 import { notify } from '../notices/notify';
 import { roleRequested } from './news';
-import { lockUser, saveUser } from './queries';
+import { getUser, saveUser } from './queries';
 
 /** Anyone may buy, so asking for that only sets the name and withdraws any other request. */
 export function requestRole(context: Context, caller: User, request: RoleRequest): Promise<User> {
   return transact(context, async (tx) => {
-    const user = await lockUser(tx, caller.id);
+    const user = await getUser(tx, caller.id);
     const { role, displayName } = request;
     const requestedRole = role === 'buyer' || role === user.role ? null : role;
     if (requestedRole && requestedRole !== user.requestedRole) {

@@ -32,7 +32,7 @@ async function storeCode({ db, now }: Tx, contact: string, code: string): Promis
 
   const id = newId();
   const codeHash = hashCode(id, code);
-  const stored = await db
+  await db
     .insertInto('signInCodes')
     .values({
       id,
@@ -42,11 +42,7 @@ async function storeCode({ db, now }: Tx, contact: string, code: string): Promis
       replaced: 0,
       createdAt: toInstant(now),
     })
-    // A contact has one current code, so of two servers asked at once only one sends.
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (!stored) throw new Refusal('too_often', 'A code is already on its way.');
+    .execute();
   return { id, replacedId: last?.id };
 }
 

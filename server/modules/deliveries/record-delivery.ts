@@ -7,11 +7,9 @@ import { transact, type Tx } from '../../database/transact';
 import { checkState } from '../../refuse';
 import { issueInvoice } from '../invoices/issue-invoice';
 import { getInvoice } from '../invoices/queries';
-import { lockListings } from '../listings/queries';
 import { notify } from '../notices/notify';
 import { moveOrder } from '../orders/move-order';
 import { getOrder } from '../orders/queries';
-import { lockRestaurant } from '../restaurants/queries';
 import { nothingDelivered } from './news';
 import { checkWeights, weighLines, type Weighed } from './weigh-lines';
 
@@ -28,13 +26,8 @@ async function saveWeight({ db }: Tx, { line, qty }: Weighed): Promise<void> {
 /** The same delivery sent again, as after a dropped connection, returns the invoice that it made. */
 export function recordDelivery(context: Context, delivery: NewDelivery): Promise<Delivery> {
   return transact(context, async (tx) => {
-    const { id, restaurantId, lines } = await getOrder(tx, delivery.orderId);
-    const listingIds = lines.map((line) => line.listingId);
-    const restaurant = await lockRestaurant(tx, restaurantId);
-    await lockListings(tx, (eb) => eb('listings.id', 'in', listingIds));
-
-    // Read again under the locks, without which an answer or a withdrawal could still change it.
-    const before = await getOrder(tx, id);
+    const before = await getOrder(tx, delivery.orderId);
+    const { id } = before;
     const weighed = weighLines(before, delivery);
     const repeated = weighed.every(({ line, qty }) => line.deliveredQty === qty);
     if (repeated && before.invoiceId) {
@@ -48,7 +41,7 @@ export function recordDelivery(context: Context, delivery: NewDelivery): Promise
     await moveOrder(tx, before, 'delivered');
     for (const each of weighed) await saveWeight(tx, each);
     if (empty) await notify(tx, [nothingDelivered(before)]);
-    const invoice = empty ? null : await issueInvoice(tx, await getOrder(tx, id), restaurant);
+    const invoice = empty ? null : await issueInvoice(tx, await getOrder(tx, id));
     return { order: await getOrder(tx, id), invoice };
   });
 }

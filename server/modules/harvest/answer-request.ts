@@ -6,7 +6,7 @@ import { transact } from '../../database/transact';
 import { checkField, checkState, notFound } from '../../refuse';
 import { actsForHarvester } from '../harvesters/queries';
 import { fillRequest } from './fill-request';
-import { getRequest, lockRequest } from './queries';
+import { getRequest } from './queries';
 
 export function answerRequest(
   context: Context,
@@ -15,7 +15,7 @@ export function answerRequest(
   { confirmedQty }: Answer,
 ): Promise<HarvestRequest> {
   return transact(context, async (tx) => {
-    const request = await lockRequest(tx, id);
+    const request = await getRequest(tx, id);
     if (!actsForHarvester(user, request.harvesterId)) throw notFound('request');
     checkState(answerBar(request, user.role));
     checkField('confirmedQty', answerProblem(request, confirmedQty));

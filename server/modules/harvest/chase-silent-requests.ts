@@ -9,7 +9,7 @@ import { readQueue } from '../orders/queue';
 import { lineUnanswered } from './buyer-news';
 import { moveRequest } from './move-request';
 import { answerOverdue, harvesterSilent, requestFailed } from './news';
-import { lockRequest, selectRequests } from './queries';
+import { getRequest, selectRequests } from './queries';
 
 async function remind(tx: Tx, request: HarvestRequest): Promise<void> {
   await tx.db
@@ -41,7 +41,7 @@ export async function chaseSilentRequests(context: Context, stop?: AbortSignal):
 
   await transactEach(context, due, stop, async (tx, { id }) => {
     // An answer, or another server, may have come in since.
-    const request = await lockRequest(tx, id);
+    const request = await getRequest(tx, id);
     const step = silenceStep(request, tx.now);
     if (step === 'remind') await remind(tx, request);
     if (step === 'fail') await fail(tx, request);

@@ -12,7 +12,7 @@ import { lineFilled } from './buyer-news';
 import { moveRequest } from './move-request';
 
 /**
- * Shares out a locked request from its answer and its catch, and tells each buyer whose quantity
+ * Shares out a request from its answer and its catch, and tells each buyer whose quantity
  * is new. It starts from nothing else, so a corrected figure ends as if it had been right at first.
  */
 export async function fillRequest(

@@ -3,7 +3,7 @@ import type { HarvestRequest } from '@tidecall/domain/schemas/harvest';
 import type { RequestRow } from '../../database/tables/harvest';
 import type { Tx } from '../../database/transact';
 
-/** The one way that a request's status is written. Its listing must be locked. */
+/** The one way that a request's status is written. */
 export async function moveRequest(
   { db }: Tx,
   { id, status }: HarvestRequest,

@@ -5,9 +5,7 @@ import type { SelectQueryBuilder, SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import { optionalQty } from '../../database/columns';
 import type { Database, Tables } from '../../database/tables';
-import type { Tx } from '../../database/transact';
 import { notFound } from '../../refuse';
-import { lockListing } from '../listings/queries';
 
 type Row = Omit<HarvestRequest, 'failureReason' | 'catchDefaults' | 'deliveryStarted'> &
   HarvestRequest['catchDefaults'] & { deliveryStarted: SqlBool };
@@ -82,10 +80,4 @@ export async function findRequestOf(
   listingId: string,
 ): Promise<HarvestRequest | undefined> {
   return (await findRequestsOf(context, [listingId])).get(listingId);
-}
-
-/** Takes its listing's lock, and reads the request as it stands under that. */
-export async function lockRequest(tx: Tx, id: string): Promise<HarvestRequest> {
-  await lockListing(tx, (await getRequest(tx, id)).listingId);
-  return getRequest(tx, id);
 }

@@ -6,10 +6,10 @@ import { toInstant } from '../../database/columns';
 import { transact, type Tx } from '../../database/transact';
 import { checkState } from '../../refuse';
 import { moveRequest } from './move-request';
-import { getRequest, lockRequest } from './queries';
+import { getRequest } from './queries';
 import { sendRequest } from './send-request';
 
-/** Sends a locked, failed request as if it were new, with its full time to answer. */
+/** Sends a failed request as if it were new, with its full time to answer. */
 export async function reopenRequest(tx: Tx, request: HarvestRequest): Promise<void> {
   const sentAt = toInstant(tx.now);
   await moveRequest(tx, request, { status: 'pending', failure: null, sentAt, remindedAt: null });
@@ -19,7 +19,7 @@ export async function reopenRequest(tx: Tx, request: HarvestRequest): Promise<vo
 /** A request that is already out is left alone, so a double tap sends one mail. */
 export function resendRequest(context: Context, id: string): Promise<HarvestRequest> {
   return transact(context, async (tx) => {
-    const before = await lockRequest(tx, id);
+    const before = await getRequest(tx, id);
     if (before.status === 'pending') return before;
     checkState(resendRequestBar(before));
 

@@ -4,7 +4,7 @@ import { toFlag } from '../../database/columns';
 import { transact, type Tx } from '../../database/transact';
 import { touchWeeks } from '../listings/touch-weeks';
 import { withdrawFutureListings } from '../listings/withdraw-listing';
-import { getHarvester, lockHarvester } from './queries';
+import { getHarvester } from './queries';
 import { setHarvesterEmail } from './set-harvester-email';
 
 /** Every listing shows its harvester's name. */
@@ -24,8 +24,8 @@ export function changeHarvester(
   change: HarvesterChange,
 ): Promise<Harvester> {
   return transact(context, async (tx) => {
-    const before = await lockHarvester(tx, id);
-    const { email = before.email, vetted = before.vetted === 1, ...details } = change;
+    const { userId, ...before } = await getHarvester(tx, id);
+    const { email = before.email, vetted = before.vetted, ...details } = change;
     const row = { ...before, ...details, vetted: toFlag(vetted) };
 
     await tx.db.updateTable('harvesters').set(row).where('id', '=', id).execute();

@@ -1,8 +1,6 @@
 import type { User } from '@tidecall/domain/schemas/accounts';
 import type { Harvester } from '@tidecall/domain/schemas/harvesters';
 import type { Context } from '../../context';
-import type { HarvesterRow } from '../../database/tables/accounts';
-import type { Tx } from '../../database/transact';
 import { notFound } from '../../refuse';
 
 /** Whether the user may see and answer the harvester's requests and lots. */
@@ -29,20 +27,4 @@ export async function getHarvester(context: Context, id: string): Promise<Harves
   const [harvester] = await findHarvesters(context, id);
   if (!harvester) throw notFound('harvester');
   return harvester;
-}
-
-export function lockHarvester({ db }: Tx, id: string): Promise<HarvesterRow> {
-  return db
-    .selectFrom('harvesters')
-    .selectAll()
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => notFound('harvester'));
-}
-
-/** Their ids. None of them can be unvetted until the transaction ends. */
-export async function lockVettedHarvesters({ db }: Tx): Promise<Set<string>> {
-  const vetted = db.selectFrom('harvesters').select('id').where('vetted', '=', 1);
-  const rows = await vetted.orderBy('id').forNoKeyUpdate().execute();
-  return new Set(rows.map(({ id }) => id));
 }

@@ -10,6 +10,7 @@ import { newId, toInstant } from '../../database/columns';
 import { nextCount } from '../../database/next-count';
 import type { RestaurantRow } from '../../database/tables/accounts';
 import type { Tx } from '../../database/transact';
+import { getRestaurantRow } from '../restaurants/queries';
 import { invoiceIssued } from './news';
 import { getInvoice } from './queries';
 import { tellAccounts } from './tell-accounts';
@@ -20,12 +21,9 @@ function buyerOf(restaurant: RestaurantRow): Parties['buyer'] {
 }
 
 /** Bills a delivered order. All that the invoice shows is copied, so that no later edit changes it. */
-export async function issueInvoice(
-  tx: Tx,
-  order: Order,
-  restaurant: RestaurantRow,
-): Promise<Invoice> {
+export async function issueInvoice(tx: Tx, order: Order): Promise<Invoice> {
   const { seller, gstPercent } = tx.settings;
+  const restaurant = await getRestaurantRow(tx, order.restaurantId);
   const id = newId();
   const dates = invoiceDates(tx.now);
   const series = invoiceSeries(dates.issueDate);

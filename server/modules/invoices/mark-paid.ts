@@ -5,7 +5,7 @@ import { moveInvoice } from './move-invoice';
 import { invoicePaid } from './news';
 import { tellAccounts } from './tell-accounts';
 
-/** Pays a locked invoice, and sends its receipt. */
+/** Pays an invoice, and sends its receipt. */
 export async function markPaid(
   tx: Tx,
   invoice: Invoice,

@@ -10,7 +10,6 @@ type Marks = Pick<
   'paidAt' | 'paymentMethod' | 'paymentRef' | 'lastAttemptId' | 'voidedAt' | 'voidReason'
 >;
 
-/** The invoice must be locked. */
 export async function moveInvoice(
   tx: Tx,
   invoice: Invoice,

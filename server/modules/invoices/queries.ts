@@ -3,7 +3,6 @@ import { partiesSchema, type Invoice } from '@tidecall/domain/schemas/invoices';
 import type { Context } from '../../context';
 import type { Filter } from '../../database/tables';
 import type { InvoiceRow } from '../../database/tables/invoices';
-import type { Tx } from '../../database/transact';
 import { groupBy } from '../../group-by';
 import { notFound } from '../../refuse';
 
@@ -69,10 +68,4 @@ export async function getInvoice(context: Context, id: string): Promise<Invoice>
   const [invoice] = await findInvoices(context, (eb) => eb('id', '=', id));
   if (!invoice) throw notFound('invoice');
   return invoice;
-}
-
-/** An invoice's lock also guards its payment attempts. */
-export async function lockInvoice(tx: Tx, id: string): Promise<Invoice> {
-  await tx.db.selectFrom('invoices').select('id').where('id', '=', id).forNoKeyUpdate().execute();
-  return getInvoice(tx, id);
 }

@@ -6,13 +6,13 @@ import { transact } from '../../database/transact';
 import { checkState } from '../../refuse';
 import { moveInvoice } from './move-invoice';
 import { invoiceVoided } from './news';
-import { lockInvoice } from './queries';
+import { getInvoice } from './queries';
 import { tellAccounts } from './tell-accounts';
 
 /** Its order stays delivered: the delivery may be entered again, or the sale written off. */
 export function voidInvoice(context: Context, id: string, { reason }: Reason): Promise<Invoice> {
   return transact(context, async (tx) => {
-    const invoice = await lockInvoice(tx, id);
+    const invoice = await getInvoice(tx, id);
     checkState(voidBar(invoice));
     const marks = { voidedAt: toInstant(tx.now), voidReason: reason };
     const voided = await moveInvoice(tx, invoice, 'void', marks);

@@ -4,7 +4,7 @@ import type { Listing, NewListing } from '@tidecall/domain/schemas/listings';
 import type { Context } from '../../context';
 import { newId, toInstant } from '../../database/columns';
 import { transact } from '../../database/transact';
-import { lockHarvester } from '../harvesters/queries';
+import { getHarvester } from '../harvesters/queries';
 import { getListing } from './queries';
 import { checkTerms, checkWeekSize, termColumns } from './terms';
 import { touchWeeks } from './touch-weeks';
@@ -14,10 +14,10 @@ export function addListing(context: Context, listing: NewListing): Promise<Listi
   const terms = { ...listing, cutoffAt, notes: listing.notes ?? null };
 
   return transact(context, async (tx) => {
-    const { vetted } = await lockHarvester(tx, terms.harvesterId);
+    const { vetted } = await getHarvester(tx, terms.harvesterId);
     const publishedAt = terms.status === 'published' ? toInstant(tx.now) : null;
     checkTerms(termsFault(terms));
-    if (publishedAt) checkTerms(publishFault(terms, vetted === 1, tx.now));
+    if (publishedAt) checkTerms(publishFault(terms, vetted, tx.now));
 
     const row = { ...termColumns(terms), id: newId(), reservedQty: 0, publishedAt };
     await tx.db.insertInto('listings').values(row).execute();

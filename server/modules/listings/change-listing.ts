@@ -11,8 +11,8 @@ import type { Listing, ListingChange } from '@tidecall/domain/schemas/listings';
 import type { Context } from '../../context';
 import { toInstant } from '../../database/columns';
 import { transact } from '../../database/transact';
-import { lockHarvester } from '../harvesters/queries';
-import { getListing, lockListing } from './queries';
+import { getHarvester } from '../harvesters/queries';
+import { getListing } from './queries';
 import { checkTerms, checkWeekSize, termColumns } from './terms';
 import { touchWeeks } from './touch-weeks';
 
@@ -29,15 +29,13 @@ export function changeListing(
   change: ListingChange,
 ): Promise<Listing> {
   return transact(context, async (tx) => {
-    const harvesterId = change.harvesterId ?? (await getListing(tx, id)).harvesterId;
-    const { vetted } = await lockHarvester(tx, harvesterId);
-    const listing = await lockListing(tx, id);
-
-    const terms = changedTerms(listing, { ...change, harvesterId });
+    const listing = await getListing(tx, id);
+    const terms = changedTerms(listing, change);
+    const { vetted } = await getHarvester(tx, terms.harvesterId);
     checkTerms(changeFault(listing, terms, tx.now) ?? termsFault(terms));
     const stillOpen = listing.status === 'draft' || !isClosed(listing, tx.now);
     if (terms.status === 'published' && stillOpen) {
-      checkTerms(publishFault(terms, vetted === 1, tx.now));
+      checkTerms(publishFault(terms, vetted, tx.now));
     }
 
     const columns = termColumns(terms);

@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { toInstant } from '../../database/columns';
 import { transactEach } from '../../database/transact-each';
 import { aggregate } from './close-listing';
-import { lockListing } from './queries';
+import { getListing } from './queries';
 
 /** Aggregates every listing whose cutoff has passed, however long ago. */
 export async function closeDueListings(context: Context, stop?: AbortSignal): Promise<void> {
@@ -17,7 +17,7 @@ export async function closeDueListings(context: Context, stop?: AbortSignal): Pr
 
   await transactEach(context, due, stop, async (tx, { id }) => {
     // Another server, or an operator, may have got to it since.
-    const listing = await lockListing(tx, id);
+    const listing = await getListing(tx, id);
     if (listing.status === 'published' && isClosed(listing, tx.now)) await aggregate(tx, listing);
   });
 }

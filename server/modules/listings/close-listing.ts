@@ -4,10 +4,10 @@ import type { Context } from '../../context';
 import { toInstant } from '../../database/columns';
 import { transact, type Tx } from '../../database/transact';
 import { requestHarvest } from '../harvest/request-harvest';
-import { getListing, lockListing } from './queries';
+import { getListing } from './queries';
 import { touchWeeks } from './touch-weeks';
 
-/** Ends ordering on a locked, published listing, and combines its orders into one request. */
+/** Ends ordering on a published listing, and combines its orders into one request. */
 export async function aggregate(tx: Tx, listing: Listing): Promise<void> {
   const cutoffAt = toInstant(Math.min(Date.parse(listing.cutoffAt), tx.now));
   await tx.db
@@ -27,7 +27,7 @@ export async function aggregate(tx: Tx, listing: Listing): Promise<void> {
 /** Brings the cutoff forward to now. One that the sweep has just closed is no mistake. */
 export function closeListing(context: Context, id: string): Promise<Listing> {
   return transact(context, async (tx) => {
-    const listing = await lockListing(tx, id);
+    const listing = await getListing(tx, id);
     if (listing.status === 'closed') return listing;
     if (listing.status !== 'published') {
       throw new Refusal('conflict', 'Only a published listing can be closed.');

@@ -1,12 +1,12 @@
 import { Refusal } from '@tidecall/domain/refusal';
 import type { Context } from '../../context';
 import { transact } from '../../database/transact';
-import { lockListing } from './queries';
+import { getListing } from './queries';
 import { touchWeeks } from './touch-weeks';
 
 export function deleteDraft(context: Context, id: string): Promise<void> {
   return transact(context, async (tx) => {
-    const listing = await lockListing(tx, id);
+    const listing = await getListing(tx, id);
     if (listing.status !== 'draft') throw new Refusal('conflict', 'Only a draft can be deleted.');
 
     // A listing can go back to being a draft once its orders are cancelled, and they still name it.

@@ -11,20 +11,18 @@ import { transact, type Tx } from '../../database/transact';
 import { checkField, checkState } from '../../refuse';
 import { findRequestOf } from '../harvest/queries';
 import { reopenRequest } from '../harvest/resend-request';
-import { lockHarvester } from '../harvesters/queries';
+import { getHarvester } from '../harvesters/queries';
 import { notify } from '../notices/notify';
 import { readListingLines } from '../orders/listing-lines';
-import { lockOrdersOn } from '../orders/queue';
 import { rescheduleLine } from '../orders/reschedule-line';
 import { settleOrders } from '../orders/settle-orders';
 import { harvestPostponed, linePostponed } from './news';
-import { getListing, lockListing } from './queries';
+import { getListing } from './queries';
 import { checkWeekSize } from './terms';
 import { touchWeeks } from './touch-weeks';
 import { isHarvested } from './withdraw-listing';
 
 async function moveHarvest(tx: Tx, before: Listing, listing: Listing): Promise<void> {
-  await lockOrdersOn(tx, [listing]);
   const lines = await readListingLines(tx, listing.id);
   const request = await findRequestOf(tx, listing.id);
 
@@ -46,9 +44,9 @@ export function postponeListing(
   { harvestDay }: Postponement,
 ): Promise<Listing> {
   return transact(context, async (tx) => {
-    const { vetted } = await lockHarvester(tx, (await getListing(tx, id)).harvesterId);
-    const before = await lockListing(tx, id);
-    checkState(postponeBar(before, { harvested: await isHarvested(tx, id), vetted: vetted === 1 }));
+    const before = await getListing(tx, id);
+    const { vetted } = await getHarvester(tx, before.harvesterId);
+    checkState(postponeBar(before, { harvested: await isHarvested(tx, id), vetted }));
     if (harvestDay === before.harvestDay) return before;
     checkField('harvestDay', postponedDayProblem(before, harvestDay, dayOf(tx.now)));
 

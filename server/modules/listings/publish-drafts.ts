@@ -5,15 +5,16 @@ import type { Context } from '../../context';
 import { batches } from '../../database/batches';
 import { toInstant } from '../../database/columns';
 import { transact } from '../../database/transact';
-import { lockVettedHarvesters } from '../harvesters/queries';
-import { lockListings } from './queries';
+import { findHarvesters } from '../harvesters/queries';
+import { findListings } from './queries';
 import { touchWeeks } from './touch-weeks';
 
 /** Publishes the drafts of the day's week that can be, and says what holds up each of the rest. */
 export function publishDrafts(context: Context, day: Day): Promise<WeekPublication> {
   return transact(context, async (tx) => {
-    const vetted = await lockVettedHarvesters(tx);
-    const drafts = await lockListings(tx, (eb) =>
+    const harvesters = await findHarvesters(tx);
+    const vetted = new Set(harvesters.filter((each) => each.vetted).map(({ id }) => id));
+    const drafts = await findListings(tx, (eb) =>
       eb('listings.weekStart', '=', weekOf(day)).and('listings.status', '=', 'draft'),
     );
 

@@ -5,7 +5,6 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import type { Database, Filter, Tables } from '../../database/tables';
 import type { ListingRow } from '../../database/tables/listings';
-import type { Tx } from '../../database/transact';
 import { notFound } from '../../refuse';
 
 type Row = ListingRow & Pick<Listing, 'harvesterName'>;
@@ -47,21 +46,6 @@ export async function findListings(
 
 export async function getListing(context: Context, id: string): Promise<Listing> {
   const [listing] = await findListings(context, (eb) => eb('listings.id', '=', id));
-  if (!listing) throw notFound('listing');
-  return listing;
-}
-
-/** A listing's lock also covers its order lines, its request and its lot. */
-export async function lockListings({ db }: Tx, filter: Filter<'listings'>): Promise<Listing[]> {
-  const rows = await selectListings(db, filter)
-    .orderBy('listings.id')
-    .forNoKeyUpdate('listings')
-    .execute();
-  return rows.map(toListing);
-}
-
-export async function lockListing(tx: Tx, id: string): Promise<Listing> {
-  const [listing] = await lockListings(tx, (eb) => eb('listings.id', '=', id));
   if (!listing) throw notFound('listing');
   return listing;
 }

@@ -21,7 +21,7 @@ export function termColumns(
   };
 }
 
-/** For after a listing has joined the week and touched it, which holds off any other. */
+/** For after a listing has joined the week. */
 export async function checkWeekSize({ db }: Tx, weekStart: Day): Promise<void> {
   const surplus = await db
     .selectFrom('listings')

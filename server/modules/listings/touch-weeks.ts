@@ -2,10 +2,7 @@ import type { Listing } from '@tidecall/domain/schemas/listings';
 import { newId } from '../../database/columns';
 import type { Tx } from '../../database/transact';
 
-/**
- * Outdates every server's copy of these listings' weeks. Whatever changes a listing must call it,
- * and late in its transaction, since all who order from a week wait on this one row.
- */
+/** Outdates every server's copy of these listings' weeks. Whatever changes a listing must call it. */
 export async function touchWeeks(
   { db }: Tx,
   listings: readonly Pick<Listing, 'weekStart'>[],

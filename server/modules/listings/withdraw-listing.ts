@@ -4,9 +4,8 @@ import type { Listing } from '@tidecall/domain/schemas/listings';
 import type { Context } from '../../context';
 import type { Filter } from '../../database/tables';
 import { transact, type Tx } from '../../database/transact';
-import { lockOrdersOn } from '../orders/queue';
 import { callOffHarvest } from './call-off-harvest';
-import { findListings, getListing, lockListing, lockListings } from './queries';
+import { findListings, getListing } from './queries';
 import { touchWeeks } from './touch-weeks';
 
 /** Nothing has come out of the water for it: it has no lot and no delivery. */
@@ -38,10 +37,9 @@ export function isFutureListingOf(harvesterId: string, today: Day): Filter<'list
       .and('listings.status', 'in', ['published', 'closed']);
 }
 
-/** Withdraws those of the locked listings that can be, and says how many that was. */
-async function withdraw(tx: Tx, locked: Filter<'listings'>): Promise<number> {
-  const listings = await findListings(tx, (eb) => eb.and([locked(eb), isUnharvested(eb)]));
-  await lockOrdersOn(tx, listings);
+/** Withdraws those of the chosen listings that can be, and says how many that was. */
+async function withdraw(tx: Tx, chosen: Filter<'listings'>): Promise<number> {
+  const listings = await findListings(tx, (eb) => eb.and([chosen(eb), isUnharvested(eb)]));
   for (const listing of listings) {
     await tx.db
       .updateTable('listings')
@@ -56,7 +54,7 @@ async function withdraw(tx: Tx, locked: Filter<'listings'>): Promise<number> {
 
 export function withdrawListing(context: Context, id: string): Promise<Listing> {
   return transact(context, async (tx) => {
-    const listing = await lockListing(tx, id);
+    const listing = await getListing(tx, id);
     if (listing.status === 'withdrawn') {
       throw new Refusal('conflict', 'This listing is already withdrawn.');
     }
@@ -68,7 +66,5 @@ export function withdrawListing(context: Context, id: string): Promise<Listing> 
 }
 
 export async function withdrawFutureListings(tx: Tx, harvesterId: string): Promise<void> {
-  const future = isFutureListingOf(harvesterId, dayOf(tx.now));
-  await lockListings(tx, future);
-  await withdraw(tx, future);
+  await withdraw(tx, isFutureListingOf(harvesterId, dayOf(tx.now)));
 }

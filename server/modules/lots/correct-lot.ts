@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { toInstant } from '../../database/columns';
 import { transact } from '../../database/transact';
 import { checkField, notFound } from '../../refuse';
-import { lockRequest } from '../harvest/queries';
+import { getRequest } from '../harvest/queries';
 import { actsForHarvester } from '../harvesters/queries';
 import { getLot } from './queries';
 import { shareCatch } from './share-catch';
@@ -20,10 +20,10 @@ export function correctLot(
   change: LotChange,
 ): Promise<Lot> {
   return transact(context, async (tx) => {
-    const request = await lockRequest(tx, (await getLot(tx, id)).requestId);
+    const before = await getLot(tx, id);
+    const request = await getRequest(tx, before.requestId);
     if (!actsForHarvester(user, request.harvesterId)) throw notFound('lot');
 
-    const before = await getLot(tx, id);
     const { actualQty, harvestedAt } = { ...before, ...change };
     const reweighed = actualQty !== before.actualQty;
     if (reweighed && request.deliveryStarted) {

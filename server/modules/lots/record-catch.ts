@@ -13,8 +13,7 @@ import { transact, type Tx } from '../../database/transact';
 import { checkField, checkState, notFound } from '../../refuse';
 import { findRequestOf } from '../harvest/queries';
 import { actsForHarvester } from '../harvesters/queries';
-import { lockListing } from '../listings/queries';
-import { lockOrdersOn } from '../orders/queue';
+import { getListing } from '../listings/queries';
 import { getLot } from './queries';
 import { shareCatch } from './share-catch';
 
@@ -35,7 +34,7 @@ export function recordCatch(context: Context, user: User, input: NewLot): Promis
   const record = { ...input, harvestedAt: toInstant(input.harvestedAt) };
 
   return transact(context, async (tx) => {
-    const listing = await lockListing(tx, record.listingId);
+    const listing = await getListing(tx, record.listingId);
     if (!actsForHarvester(user, listing.harvesterId)) throw notFound('listing');
     const request = await findRequestOf(tx, listing.id);
     if (!request) throw new Refusal('conflict', 'This listing has no harvest request.');
@@ -48,7 +47,6 @@ export function recordCatch(context: Context, user: User, input: NewLot): Promis
     checkField('actualQty', countProblem(record.actualQty, request.unit));
     checkField('harvestedAt', harvestTimeProblem(Date.parse(record.harvestedAt), tx.now));
 
-    await lockOrdersOn(tx, [listing]);
     const lot = await insertLot(tx, listing.harvesterId, record);
     await shareCatch(tx, request, lot);
     return lot;

@@ -8,7 +8,7 @@ import { transact } from '../../database/transact';
 import { groupBy } from '../../group-by';
 import { touchWeeks } from '../listings/touch-weeks';
 import { notify } from '../notices/notify';
-import { lockRestaurant } from '../restaurants/queries';
+import { getRestaurantRow } from '../restaurants/queries';
 import { findRepeat, hashCart } from './find-repeat';
 import { insertOrder } from './insert-order';
 import { orderPlaced } from './news';
@@ -38,10 +38,9 @@ export function placeOrders(
     const cart = mergeTwins(lines);
     const checkout = { restaurantId, checkoutKey, cartHash: checkoutKey && hashCart(cart) };
 
-    // This lock makes the second of a double tap wait, and then find the first.
-    const { orderingPaused } = await lockRestaurant(tx, restaurantId);
     const repeat = await findRepeat(tx, checkout);
     if (repeat) return repeat;
+    const { orderingPaused } = await getRestaurantRow(tx, restaurantId);
     if (orderingPaused) throw new Refusal('conflict', ORDERING_PAUSED);
 
     const reservations = await reserveStock(tx, cart);

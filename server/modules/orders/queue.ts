@@ -57,16 +57,3 @@ export async function saveLines(
     await db.updateTable('orderLines').set(change).where('id', 'in', ids).execute();
   }
 }
-
-/** For work that would otherwise lock orders out of turn: listing by listing, or after a counter. */
-export async function lockOrdersOn({ db }: Tx, listings: readonly { id: string }[]): Promise<void> {
-  if (listings.length === 0) return;
-  const ids = listings.map((listing) => listing.id);
-  await db
-    .selectFrom('orders')
-    .select('id')
-    .where('id', 'in', db.selectFrom('orderLines').select('orderId').where('listingId', 'in', ids))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-}

@@ -10,7 +10,7 @@ import { saveLines } from './queue';
 
 /**
  * Moves a line to its listing's new delivery day, and gives the order that it is on now. Its
- * order must be locked, and settled afterwards if the line has left it.
+ * order must be settled afterwards if the line has left it.
  */
 export async function rescheduleLine(
   tx: Tx,

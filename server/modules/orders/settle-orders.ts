@@ -12,8 +12,6 @@ async function settleBatch({ db, now }: Tx, ids: string[]): Promise<[string, Ord
     .select(['id', 'status', 'upcoming'])
     .select(['forwardedAt', 'confirmedAt', 'deliveredAt', 'cancelledAt'])
     .where('id', 'in', ids)
-    .orderBy('id')
-    .forNoKeyUpdate()
     .execute();
   const allLines = await db
     .selectFrom('orderLines')
@@ -45,7 +43,7 @@ export async function settleOrders(
   lines: readonly { orderId: string }[],
 ): Promise<Map<string, OrderStatus>> {
   const statuses: [string, OrderStatus][] = [];
-  for (const ids of batches(lines.map((line) => line.orderId).sort())) {
+  for (const ids of batches(lines.map((line) => line.orderId))) {
     statuses.push(...(await settleBatch(tx, ids)));
   }
   return new Map(statuses);

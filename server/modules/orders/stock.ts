@@ -4,7 +4,7 @@ import { Refusal } from '@tidecall/domain/refusal';
 import type { Listing } from '@tidecall/domain/schemas/listings';
 import type { Checkout, OrderLine } from '@tidecall/domain/schemas/orders';
 import type { Tx } from '../../database/transact';
-import { lockListings } from '../listings/queries';
+import { findListings } from '../listings/queries';
 
 export interface Reservation {
   listing: Listing;
@@ -22,7 +22,7 @@ async function addToReserved({ db }: Tx, listingId: string, qty: number): Promis
 /** Reserves the whole cart, or refuses it with every line's fault. */
 export async function reserveStock(tx: Tx, cart: Checkout['lines']): Promise<Reservation[]> {
   const ids = cart.map((line) => line.listingId);
-  const listings = await lockListings(tx, (eb) => eb('listings.id', 'in', ids));
+  const listings = await findListings(tx, (eb) => eb('listings.id', 'in', ids));
 
   const reservations: Reservation[] = [];
   const faults: { listingId: string; message: string }[] = [];
@@ -38,7 +38,7 @@ export async function reserveStock(tx: Tx, cart: Checkout['lines']): Promise<Res
   return reservations;
 }
 
-/** The lines' listings must be locked. A withdrawn listing has already let go of everything. */
+/** A withdrawn listing has already let go of everything. */
 export async function releaseStock(tx: Tx, lines: readonly OrderLine[]): Promise<void> {
   for (const line of lines) {
     if (line.shortfall !== 'withdrawn') await addToReserved(tx, line.listingId, -line.requestedQty);

@@ -3,6 +3,7 @@ import { PROCESSOR_TIMEOUT } from '../../adapters/payment-processor';
 import type { Context } from '../../context';
 import { toInstant } from '../../database/columns';
 import type { AttemptRow } from '../../database/tables/invoices';
+import { transact, type Tx } from '../../database/transact';
 import { getInvoice } from '../invoices/queries';
 import { processorOf } from './ask-processor';
 import { callOffAttempt, checkAttempt } from './check-attempt';
@@ -14,8 +15,7 @@ export const LINK_LIFETIME = 15 * MINUTE;
 export const CLAIM = PROCESSOR_TIMEOUT + 2 * SECOND;
 
 /** Without a claim, a second tap would take the first one's payment for a lost one, and cancel it. */
-async function claim({ db, clock }: Context, id: string): Promise<boolean> {
-  const now = clock.now();
+async function claim({ db, now }: Tx, id: string): Promise<boolean> {
   const { numUpdatedRows } = await db
     .updateTable('paymentAttempts')
     .set({ claimedUntil: toInstant(now + CLAIM) })
@@ -29,7 +29,9 @@ async function claim({ db, clock }: Context, id: string): Promise<boolean> {
 
 async function fetchLink(context: Context, attempt: AttemptRow): Promise<void> {
   const { id, invoiceId } = attempt;
-  if (!(await claim(context, id))) return;
+  const save = (change: Partial<AttemptRow>): Promise<AttemptRow> =>
+    transact(context, (tx) => saveAttempt(tx, id, change));
+  if (!(await transact(context, (tx) => claim(tx, id)))) return;
   try {
     const { total, number, seller } = await getInvoice(context, invoiceId);
     const expiresAt = toInstant(context.clock.now() + LINK_LIFETIME);
@@ -41,10 +43,10 @@ async function fetchLink(context: Context, attempt: AttemptRow): Promise<void> {
       lifetime: LINK_LIFETIME,
     });
     // A payment that exists already has a link that was lost on the way, and is not given twice.
-    if (checkoutUrl) await saveAttempt(context, id, { checkoutUrl, expiresAt });
+    if (checkoutUrl) await save({ checkoutUrl, expiresAt });
     else await callOffAttempt(context, attempt, 'abandoned');
   } finally {
-    await saveAttempt(context, id, { claimedUntil: null });
+    await save({ claimedUntil: null });
   }
 }
 

@@ -11,7 +11,7 @@ import type { AttemptRow } from '../../database/tables/invoices';
 import { transact, type Tx } from '../../database/transact';
 import { checkState } from '../../refuse';
 import { moveInvoice } from '../invoices/move-invoice';
-import { getInvoice, lockInvoice } from '../invoices/queries';
+import { getInvoice } from '../invoices/queries';
 import { readInvoice } from '../invoices/read-invoice';
 import { advanceAttempt, CLAIM, hasExpired, LINK_LIFETIME } from './advance-attempt';
 import { needingProcessor, processorAway, processorOf } from './ask-processor';
@@ -21,7 +21,7 @@ const PAUSE_MS = 100;
 
 /** The attempt under way, or else a new one. It is stored before the processor hears of it. */
 async function takeAttempt(tx: Tx, invoiceId: string, payment: CardPayment): Promise<AttemptRow> {
-  const invoice = await lockInvoice(tx, invoiceId);
+  const invoice = await getInvoice(tx, invoiceId);
   checkState(cardBar(invoice));
   if (invoice.status === 'processing') {
     return saveAttempt(tx, (await getLastAttempt(tx, invoiceId)).id, payment);

@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import type { AttemptRow } from '../../database/tables/invoices';
+import type { Tx } from '../../database/transact';
 import { notFound } from '../../refuse';
 
 export function findAttempt({ db }: Context, id: string): Promise<AttemptRow | undefined> {
@@ -22,7 +23,7 @@ export function getLastAttempt({ db }: Context, invoiceId: string): Promise<Atte
 }
 
 export function saveAttempt(
-  { db }: Context,
+  { db }: Tx,
   id: string,
   change: Partial<AttemptRow>,
 ): Promise<AttemptRow> {

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { transact } from '../../database/transact';
 import { checkState } from '../../refuse';
 import { markPaid } from '../invoices/mark-paid';
-import { lockInvoice } from '../invoices/queries';
+import { getInvoice } from '../invoices/queries';
 
 /** A cheque or e-transfer for the whole invoice. */
 export function recordPayment(
@@ -13,7 +13,7 @@ export function recordPayment(
   { method, reference = null }: DirectPayment,
 ): Promise<Invoice> {
   return transact(context, async (tx) => {
-    const invoice = await lockInvoice(tx, id);
+    const invoice = await getInvoice(tx, id);
     checkState(directPaymentBar(invoice));
     return markPaid(tx, invoice, method, reference);
   });

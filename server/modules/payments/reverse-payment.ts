@@ -6,7 +6,7 @@ import { checkState } from '../../refuse';
 import { moveInvoice } from '../invoices/move-invoice';
 import { invoiceReopened } from '../invoices/news';
 import { noteCorrection } from '../invoices/note-correction';
-import { lockInvoice } from '../invoices/queries';
+import { getInvoice } from '../invoices/queries';
 import { tellAccounts } from '../invoices/tell-accounts';
 
 const UNPAID = { paidAt: null, paymentMethod: null, paymentRef: null };
@@ -14,7 +14,7 @@ const UNPAID = { paidAt: null, paymentMethod: null, paymentRef: null };
 /** Takes back a cheque that bounced, or a payment recorded on the wrong invoice. */
 export function reversePayment(context: Context, id: string, { reason }: Reason): Promise<Invoice> {
   return transact(context, async (tx) => {
-    const invoice = await lockInvoice(tx, id);
+    const invoice = await getInvoice(tx, id);
     checkState(reversalBar(invoice));
     await noteCorrection(tx, id, { kind: 'reversed', reason });
     const reopened = await moveInvoice(tx, invoice, 'open', UNPAID);

@@ -5,7 +5,7 @@ import type { AttemptRow } from '../../database/tables/invoices';
 import { transact, type Tx } from '../../database/transact';
 import { markPaid } from '../invoices/mark-paid';
 import { moveInvoice, reopenInvoice } from '../invoices/move-invoice';
-import { lockInvoice } from '../invoices/queries';
+import { getInvoice } from '../invoices/queries';
 import { notify } from '../notices/notify';
 import { cardDeclined, mismatchReason, strayCharge, wrongAmount } from './news';
 import { getAttempt, saveAttempt } from './queries';
@@ -45,7 +45,7 @@ export function settleAttempt(
   word: Payment | { outcome: 'cancelled' },
 ): Promise<void> {
   return transact(context, async (tx) => {
-    const invoice = await lockInvoice(tx, invoiceId);
+    const invoice = await getInvoice(tx, invoiceId);
     const { status } = await getAttempt(tx, id);
 
     if (word.outcome === 'charged' && (status === 'failed' || status === 'cancelled')) {

@@ -7,7 +7,7 @@ import { markPaid } from '../invoices/mark-paid';
 import { reopenInvoice } from '../invoices/move-invoice';
 import { invoiceReopened } from '../invoices/news';
 import { noteCorrection } from '../invoices/note-correction';
-import { lockInvoice } from '../invoices/queries';
+import { getInvoice } from '../invoices/queries';
 import { tellAccounts } from '../invoices/tell-accounts';
 import { getLastAttempt, saveAttempt } from './queries';
 
@@ -18,7 +18,7 @@ export function settleByHand(
   { outcome, reason }: Settlement,
 ): Promise<Invoice> {
   return transact(context, async (tx) => {
-    const invoice = await lockInvoice(tx, id);
+    const invoice = await getInvoice(tx, id);
     if (!needsSettling(invoice)) {
       throw new Refusal('conflict', 'This invoice has no wrong charge to settle.');
     }

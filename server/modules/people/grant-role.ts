@@ -5,15 +5,15 @@ import type { Grant, Person } from '@tidecall/domain/schemas/people';
 import type { Context } from '../../context';
 import { transact, type Tx } from '../../database/transact';
 import { checkState } from '../../refuse';
-import { lockUser, NO_REQUEST, saveUser } from '../accounts/queries';
+import { getUser, NO_REQUEST, saveUser } from '../accounts/queries';
 import { addHarvester } from '../harvesters/add-harvester';
-import { getHarvester, lockHarvester } from '../harvesters/queries';
+import { getHarvester } from '../harvesters/queries';
 import { holderOf } from '../harvesters/set-harvester-email';
 import { notify } from '../notices/notify';
 import { roleGranted } from './news';
 import { getPerson } from './queries';
 
-/** Puts the person's contact on a locked harvester that has no account yet. */
+/** Puts the person's contact on a harvester that has no account yet. */
 async function linkHarvester(tx: Tx, id: string, { contact }: User): Promise<void> {
   const { userId, publicName, phone } = await getHarvester(tx, id);
   if (userId) {
@@ -34,8 +34,7 @@ function isGranted(user: User, { role, harvesterId }: Grant): boolean {
 /** Granting twice changes nothing, so a double tap adds one harvester. */
 export function grantRole(context: Context, id: string, grant: Grant): Promise<Person> {
   return transact(context, async (tx) => {
-    if (grant.harvesterId) await lockHarvester(tx, grant.harvesterId);
-    const user = await lockUser(tx, id);
+    const user = await getUser(tx, id);
     if (isGranted(user, grant)) return getPerson(tx, id);
     if (user.requestedRole !== grant.role) {
       throw new Refusal('conflict', 'This person is no longer asking for that role.');

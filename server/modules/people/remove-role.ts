@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { transact } from '../../database/transact';
 import { demote } from '../accounts/demote';
 import { keepAnOperator } from '../accounts/keep-an-operator';
-import { lockUser } from '../accounts/queries';
+import { getUser } from '../accounts/queries';
 import { dropHarvesterContact } from '../harvesters/drop-harvester-contact';
 import { notify } from '../notices/notify';
 import { roleRemoved } from './news';
@@ -14,7 +14,7 @@ export function removeRole(context: Context, id: string): Promise<Person> {
   return transact(context, async (tx) => {
     await dropHarvesterContact(tx, await getPerson(tx, id));
     await keepAnOperator(tx, id);
-    const { role } = await lockUser(tx, id);
+    const { role } = await getUser(tx, id);
     if (role !== 'buyer') {
       await demote(tx, id);
       await notify(tx, [roleRemoved(id, role)]);

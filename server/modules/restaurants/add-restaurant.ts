@@ -4,7 +4,7 @@ import type { NewRestaurant, Restaurant } from '@tidecall/domain/schemas/restaur
 import type { Context } from '../../context';
 import { newId, toInstant } from '../../database/columns';
 import { transact } from '../../database/transact';
-import { lockUser, NO_REQUEST, saveUser } from '../accounts/queries';
+import { getUser, NO_REQUEST, saveUser } from '../accounts/queries';
 import { notify } from '../notices/notify';
 import { restaurantJoined } from './news';
 import { getRestaurant } from './queries';
@@ -15,7 +15,7 @@ export function addRestaurant(
   details: NewRestaurant,
 ): Promise<Restaurant> {
   return transact(context, async (tx) => {
-    const owner = await lockUser(tx, buyer.id);
+    const owner = await getUser(tx, buyer.id);
     if (owner.role !== 'buyer') throw new Refusal('forbidden', 'Only a buyer has a restaurant.');
     if (owner.restaurantId) throw new Refusal('conflict', 'You have already set up a restaurant.');
 

@@ -4,7 +4,7 @@ import { areaProblem } from '@tidecall/domain/service-area';
 import type { Context } from '../../context';
 import { transact } from '../../database/transact';
 import { checkField, notFound } from '../../refuse';
-import { actsForRestaurant, getRestaurant, lockRestaurant } from './queries';
+import { actsForRestaurant, getRestaurant, getRestaurantRow } from './queries';
 
 export function changeRestaurant(
   context: Context,
@@ -14,7 +14,7 @@ export function changeRestaurant(
 ): Promise<Restaurant> {
   return transact(context, async (tx) => {
     if (!actsForRestaurant(user, id)) throw notFound('restaurant');
-    const row = { ...(await lockRestaurant(tx, id)), ...change };
+    const row = { ...(await getRestaurantRow(tx, id)), ...change };
     checkField('postalCode', areaProblem(row.postalCode, row.area));
 
     await tx.db.updateTable('restaurants').set(row).where('id', '=', id).execute();

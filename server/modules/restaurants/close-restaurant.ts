@@ -1,11 +1,9 @@
 import { Refusal } from '@tidecall/domain/refusal';
 import { toInstant } from '../../database/columns';
 import type { Tx } from '../../database/transact';
-import { lockRestaurant } from './queries';
 
 /** For an owner who is leaving. Refused while the restaurant has business open. */
 export async function closeRestaurant(tx: Tx, id: string): Promise<void> {
-  await lockRestaurant(tx, id);
   const order = await tx.db
     .selectFrom('orders')
     .select('number')

@@ -2,7 +2,6 @@ import type { User } from '@tidecall/domain/schemas/accounts';
 import type { Restaurant } from '@tidecall/domain/schemas/restaurants';
 import type { Context } from '../../context';
 import type { RestaurantRow } from '../../database/tables/accounts';
-import type { Tx } from '../../database/transact';
 import { notFound } from '../../refuse';
 
 /** By name. Two towns have few enough to send at once and search on the phone. */
@@ -30,11 +29,10 @@ export function actsForRestaurant(user: User, restaurantId: string): boolean {
   return user.role === 'operator' || (user.role === 'buyer' && user.restaurantId === restaurantId);
 }
 
-export function lockRestaurant({ db }: Tx, id: string): Promise<RestaurantRow> {
+export function getRestaurantRow({ db }: Context, id: string): Promise<RestaurantRow> {
   return db
     .selectFrom('restaurants')
     .selectAll()
     .where('id', '=', id)
-    .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => notFound('restaurant'));
 }

@@ -5,7 +5,7 @@ import { toFlag } from '../../database/columns';
 import { transact } from '../../database/transact';
 import { notify } from '../notices/notify';
 import { orderingSwitched } from './news';
-import { getRestaurant, lockRestaurant } from './queries';
+import { getRestaurant, getRestaurantRow } from './queries';
 
 /** Orders that are already placed stand. Pausing or resuming twice changes nothing. */
 export function setOrderingPaused(
@@ -14,7 +14,7 @@ export function setOrderingPaused(
   paused: boolean,
 ): Promise<Restaurant> {
   return transact(context, async (tx) => {
-    const before = await lockRestaurant(tx, id);
+    const before = await getRestaurantRow(tx, id);
     if (before.closedAt) throw new Refusal('conflict', 'This restaurant has closed its account.');
 
     const orderingPaused = toFlag(paused);
