@@ -1,19 +1,17 @@
-import { join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MINUTE } from '@tidecall/domain/calendar';
 import { expect, test } from 'vitest';
 import { createHyperswitch } from '../../server/adapters/hyperswitch';
 import { openWithInvoice } from '../support/card-payment';
 import { createClient } from '../support/client';
+import { freshDatabase } from '../support/database';
 import { openInvoice } from '../support/deliveries';
 import { inboxOf, itemsOf } from '../support/market';
 import { openCardMarket, TEST_CARDS } from '../support/processor';
 import { expectRefused } from '../support/refused';
 import { startServer } from '../support/server';
-import { tempFolder } from '../support/temp-folder';
 
 const UNPAID = 'requires_payment_method';
-const inFile = () => ({ DATABASE_URL: `sqlite:${join(tempFolder(), 'market.db')}` });
 
 test('a webhook sent many times, racing a poll and the sweep, pays once', async () => {
   const { pay, enterCard, webhook, poll, sweep, receipts } = await openWithInvoice();
@@ -75,7 +73,7 @@ test('a signed webhook pays nothing that the look-up does not bear out', async (
 });
 
 test('a server that dies after the card is charged finds the invoice paid on restart', async () => {
-  const env = inFile();
+  const env = await freshDatabase();
   const { pay, enterCard, app, processor, buyer, atProcessor } = await openWithInvoice(env);
   await pay();
   await app.close();
@@ -129,7 +127,7 @@ test('a payment whose link was lost on the way is cancelled, and a new one begun
 });
 
 test('a slow processor holds up no other call, and Pay gives up on it', async () => {
-  const env = inFile();
+  const env = await freshDatabase();
   const { processor, buyer, path, pay, atProcessor } = await openWithInvoice(env);
   const impatient = createHyperswitch({ ...processor, url: processor.env.PAYMENT_URL }, 500);
   const server = await startServer({ env, parts: { processor: impatient } });
@@ -145,7 +143,7 @@ test('a slow processor holds up no other call, and Pay gives up on it', async ()
 });
 
 test('another server takes over an attempt from one that stalled while asking for its link', async () => {
-  const env = inFile();
+  const env = await freshDatabase();
   const { processor, buyer, path, pay, atProcessor } = await openWithInvoice(env);
   const other = await startServer({ env: { ...env, ...processor.env } });
   other.clock.advance(MINUTE);
@@ -162,10 +160,16 @@ test('another server takes over an attempt from one that stalled while asking fo
 test('when Pay races Void, exactly one of them wins', async () => {
   const market = await openCardMarket();
   const ends: string[] = [];
-  for (const headStart of [0, 2, 4, 6, 8, 50]) {
+  const turns = (count: number) => async () => {
+    for (let turn = 0; turn < count; turn++) await nextTurn();
+  };
+  const reachingProcessor = () =>
+    new Promise<void>((resolve) => (market.processor.delay = async () => resolve()));
+
+  for (const headStart of [...[0, 2, 4, 6, 8].map(turns), reachingProcessor]) {
     const path = `/invoices/${(await openInvoice(market)).id}`;
     async function voidLater() {
-      for (let turn = 0; turn < headStart; turn++) await nextTurn();
+      await headStart();
       return market.operator.send('POST', `${path}/void`, { body: { reason: 'Wrong tote' } });
     }
     const answers = await Promise.all([market.buyer.send('POST', `${path}/pay`), voidLater()]);

@@ -3,6 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { backUpDatabase } from '../../server/database/back-up-database';
 import { serve } from '../../server/serve';
 import { createClient } from '../support/client';
+import { freshDatabase } from '../support/database';
 import { startMailServer } from '../support/mail-server';
 import { openMarket } from '../support/market';
 import { testSettings } from '../support/parts';
@@ -34,7 +35,7 @@ test('an SMS module that cannot be loaded stops the start, and is named', async 
 });
 
 test('a server mails a missed cutoff as it starts, and the next within 5 seconds', async () => {
-  const env = inFile();
+  const env = await freshDatabase();
   const { buyer, publish, order, clock } = await openMarket({ env });
   const missed = await publish({ species: 'Halibut', cutoffAt: '2027-01-07T06:00:00Z' });
   const next = await publish();

@@ -1,12 +1,11 @@
-import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import type { Listing, Week } from '@tidecall/domain/schemas/listings';
 import { expect, test } from 'vitest';
 import { createClient } from '../support/client';
+import { freshDatabase } from '../support/database';
 import { itemsOf, openMarket } from '../support/market';
 import { expectRefused } from '../support/refused';
 import { startServer } from '../support/server';
-import { tempFolder } from '../support/temp-folder';
 
 test("the week is that of any day asked for, and turns over on Vancouver's Monday", async () => {
   const { buyer, publish, clock } = await openMarket();
@@ -61,7 +60,7 @@ test('the week is gzipped for those who accept that', async () => {
 });
 
 test('a second server on the database never sends a stale week', async () => {
-  const env = { DATABASE_URL: `sqlite:${join(tempFolder(), 'market.db')}` };
+  const env = await freshDatabase();
   const market = await openMarket({ env });
   const { buyer, operator, harvester } = market;
   const elsewhere = createClient((await startServer({ env })).app, buyer.token);

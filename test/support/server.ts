@@ -8,6 +8,7 @@ import { createServer } from '../../server/create-server';
 import { openDatabase } from '../../server/database/open-database';
 import { runSweeps } from '../../server/jobs/sweeps';
 import { createClient, type Client } from './client';
+import { freshDatabase, ON_POSTGRES } from './database';
 import { createOutlet, createTestClock, testSettings } from './parts';
 
 export interface ServerOptions {
@@ -18,9 +19,10 @@ export interface ServerOptions {
 
 export type Person = Client & { user: User; token: string };
 
-/** The real server on a database of its own, closed when the test ends. */
+/** The real server on a database of its own, of the engine under test. It is closed when the test ends. */
 export async function startServer(options: ServerOptions = {}) {
-  const settings = testSettings(options.env);
+  const database = ON_POSTGRES && !options.env?.DATABASE_URL && (await freshDatabase());
+  const settings = testSettings({ ...options.env, ...database });
   const db = await openDatabase(settings.databaseUrl);
   const [clock, mail, sms] = [createTestClock(), createOutlet<Mail>(), createOutlet<Sms>()];
   const parts: Parts = {
