@@ -8,6 +8,12 @@ export function plainWords(text: string): string[] {
     .filter(Boolean);
 }
 
+/** "TL" for "The Tin Lantern" */
+export function initialsOf(name: string): string {
+  const words = plainWords(name.replace(/^the /i, '')).slice(0, 2);
+  return words.map((word) => [...word.normalize('NFC')][0]?.toUpperCase()).join('');
+}
+
 /** "1 listing", "3 listings" */
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;

@@ -12,6 +12,8 @@ const NOON = 12 * HOUR;
 export function DateField({ tense, ...props }: TypedFieldProps & { tense?: Tense }): ReactNode {
   const today = useToday();
   const day = readDay(props.value, today, tense).value;
+  // The picker of iOS would show today in place of an earlier value, which could then not be changed.
+  const firstDay = day !== undefined && day < today ? day : today;
   return (
     <PickerField
       {...props}
@@ -19,7 +21,7 @@ export function DateField({ tense, ...props }: TypedFieldProps & { tense?: Tense
       icon="calendar-outline"
       readable={day !== undefined}
       instant={startOfDay(day ?? today) + NOON}
-      earliest={tense === 'future' ? startOfDay(today) : undefined}
+      earliest={tense === 'future' ? startOfDay(firstDay) : undefined}
       latest={tense === 'past' ? endOfDay(today) - 1 : undefined}
       write={(instant) => writeDay(dayOf(instant), today)}
     />

@@ -1,16 +1,25 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { router, type Href } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ConfirmSheet } from './confirm-sheet';
 import { goBack } from './screen';
 
+interface Props {
+  dirty: boolean;
+  saved: boolean;
+  /** Where to go once it is saved, if not one screen back. */
+  backTo?: Href & string;
+}
+
 /** For a form that is a screen: asks before unsaved typing is left, and goes back once it is saved. */
-export function LeaveGuard({ dirty, saved }: { dirty: boolean; saved: boolean }): ReactNode {
+export function LeaveGuard({ dirty, saved, backTo }: Props): ReactNode {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(dirty && !saved, ({ data }) => setLeaving(data.action));
   useEffect(() => {
-    if (saved) goBack();
-  }, [saved]);
+    if (saved && backTo) router.dismissTo(backTo);
+    else if (saved) goBack();
+  }, [saved, backTo]);
 
   if (!leaving) return null;
   return (

@@ -18,14 +18,18 @@ interface Props {
   children?: ReactNode;
 }
 
+export function SceneDrawing({ picture, size }: { picture: SceneName; size: number }): ReactNode {
+  const { brandTint, brand, water, slab, add } = usePalette();
+  const colours = { disc: brandTint, ink: brand, water, paper: slab, accent: add };
+  return <Drawing picture={scenePicture(picture, colours)} size={size} />;
+}
+
 /** What stands where there is nothing to list: a picture, a sentence and the next step. */
 export function Scene({ picture, title, message, children }: Props): ReactNode {
-  const { brandTint, brand, water, slab, add } = usePalette();
   const roomy = useWidthOf('phone');
-  const colours = { disc: brandTint, ink: brand, water, paper: slab, accent: add };
   return (
     <Column gap="l" style={styles.scene}>
-      <Drawing picture={scenePicture(picture, colours)} size={roomy ? 160 : 112} />
+      <SceneDrawing picture={picture} size={roomy ? 160 : 112} />
       <Column gap="s" style={styles.words}>
         <Heading variant="heading" style={styles.centred}>
           {title}

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { IconButton } from './button';
 import { Icon } from './icon';
-import { Input, InputWell } from './input';
+import { Input, InputWell, type InputProps } from './input';
 
-interface Props {
+interface Props extends Pick<InputProps, 'autoFocus' | 'onSubmitEditing'> {
   label: string;
   placeholder: string;
   text: string;
@@ -14,12 +14,13 @@ interface Props {
 }
 
 /** Fills the row that it is in. */
-export function SearchBox({ label, placeholder, text, onChangeText }: Props): ReactNode {
+export function SearchBox({ label, placeholder, text, onChangeText, ...props }: Props): ReactNode {
   const [focused, setFocused] = useState(false);
   return (
     <InputWell focused={focused} style={styles.well}>
       <Icon name="search-outline" colour="muted" />
       <Input
+        {...props}
         role="searchbox"
         aria-label={label}
         placeholder={placeholder}

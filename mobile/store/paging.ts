@@ -26,6 +26,15 @@ export function itemsOf<T>(list?: Pages<T>): T[] {
   return list?.pages.flatMap(({ items }) => items) ?? [];
 }
 
+type Answered<T> = Pick<Query<T>, 'currentData' | 'fulfilledTimeStamp'>;
+
+/** A list that comes whole, for `orListed`. */
+export function asOnePage<T>(list: Answered<{ items: T[] }>): Answered<Pages<T>> {
+  const { currentData, fulfilledTimeStamp } = list;
+  const pages = [{ items: currentData?.items ?? [], nextCursor: null }];
+  return { currentData: { pages }, fulfilledTimeStamp };
+}
+
 /**
  * A record's query, answered from a list wherever that has the newer copy. So a record that was
  * only ever seen in a list opens at once, and offline too.
@@ -33,7 +42,7 @@ export function itemsOf<T>(list?: Pages<T>): T[] {
 export function orListed<T extends { id: string }>(
   query: Query<T>,
   id: string,
-  lists: Pick<Query<Pages<T>>, 'currentData' | 'fulfilledTimeStamp'>[],
+  lists: Answered<Pages<T>>[],
 ): Query<T> {
   return lists.reduce<Query<T>>((best, { currentData, fulfilledTimeStamp = 0 }) => {
     const listed = itemsOf(currentData).find((item) => item.id === id);

@@ -4,7 +4,7 @@ import { api, cachedAnswer, callServer, recordUrl } from '@/store/api';
 
 type TaggedWeek = Week & { etag?: string };
 
-export const { useWeekQuery, useListingQuery } = api.injectEndpoints({
+export const availabilityApi = api.injectEndpoints({
   endpoints: (build) => ({
     // An unchanged week costs the server and the phone only a header.
     week: build.query<TaggedWeek, Day>({
@@ -27,3 +27,5 @@ export const { useWeekQuery, useListingQuery } = api.injectEndpoints({
     }),
   }),
 });
+
+export const { useWeekQuery, useListingQuery } = availabilityApi;

@@ -10,7 +10,7 @@ const textOf = weakMapMemoize(searchText);
 const speciesTextOf = weakMapMemoize(speciesSearchText);
 export const keyOfSpecies = weakMapMemoize(speciesKey);
 
-const searchableText = weakMapMemoize(
+export const searchableText = weakMapMemoize(
   ({ species, form, harvesterName, region }: Listing) =>
     speciesTextOf(species) + textOf(form) + textOf(harvesterName) + textOf(region),
 );

@@ -1,0 +1,66 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { Button } from './button';
+import { PullToRefresh } from './pull-to-refresh';
+import { Scene } from './scene';
+import { TallSlab } from './slab';
+
+interface Props<T> {
+  /** What the search and the filters leave. */
+  matches: readonly T[];
+  /** Names the search and the filters. The list goes back to its top when this changes. */
+  view: string;
+  columns?: number;
+  header?: ReactElement;
+  onShowAll: () => void;
+  onRefresh: () => unknown;
+  /** One row. It is recycled for other items, so it should keep no state. */
+  children: (item: T) => ReactNode;
+}
+
+const STAY_PUT = { disabled: true };
+
+/** A screen's body, for a list that comes whole and is searched on the device. */
+export function RowList<T extends { id: string }>({
+  matches,
+  view,
+  columns = 1,
+  header,
+  onShowAll,
+  onRefresh,
+  children,
+}: Props<T>): ReactNode {
+  const list = useRef<FlashListRef<T>>(null);
+  const paddingBottom = SPACE.s + useBottomInset();
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+
+  return (
+    <TallSlab>
+      <FlashList
+        key={columns}
+        ref={list}
+        data={matches}
+        numColumns={columns}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <View style={styles.cell}>{children(item)}</View>}
+        maintainVisibleContentPosition={STAY_PUT}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+        contentContainerStyle={{ paddingTop: SPACE.s, paddingBottom }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <Scene picture="net" title="Nothing matches" message="Try another word, or see them all.">
+            <Button label="Show all" onPress={onShowAll} />
+          </Scene>
+        }
+      />
+    </TallSlab>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+});
