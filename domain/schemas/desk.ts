@@ -8,6 +8,8 @@ export const deskSchema = z.object({
   roleRequestCount: z.int(),
   /** Harvest requests that need the operator. */
   needCount: z.int(),
+  /** Mails and text messages that could not be sent. */
+  stuckLetterCount: z.int(),
   /** What a new market does next. Null once a listing has been published. */
   firstStep: z.enum(['add_harvester', 'vet_harvester', 'publish_listing']).nullable(),
 });

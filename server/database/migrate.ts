@@ -5,6 +5,7 @@ import * as harvest from './migrations/030-harvest';
 import * as orders from './migrations/040-orders';
 import * as notices from './migrations/050-notices';
 import * as invoices from './migrations/060-invoices';
+import * as outboxClaims from './migrations/070-outbox-claims';
 import type { Tables } from './tables';
 
 // Listed rather than read from their folder, so that they are part of the server's bundle.
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '040-orders': orders,
   '050-notices': notices,
   '060-invoices': invoices,
+  '070-outbox-claims': outboxClaims,
 };
 
 /** Also refuses a database that holds a migration which this version does not know. */

@@ -12,6 +12,7 @@ import { listingRoutes } from '../modules/listings/routes';
 import { weekRoutes } from '../modules/listings/week-routes';
 import { lotRoutes } from '../modules/lots/routes';
 import { marketRoutes } from '../modules/market/routes';
+import { letterRoutes } from '../modules/notices/letter-routes';
 import { noticeRoutes } from '../modules/notices/routes';
 import { orderRoutes } from '../modules/orders/routes';
 import { peopleRoutes } from '../modules/people/routes';
@@ -38,6 +39,7 @@ const MODULES = [
   invoiceRoutes,
   paymentRoutes,
   noticeRoutes,
+  letterRoutes,
 ];
 
 /** The app sets its countdowns by the server's time, and keeps its own cache. */

@@ -118,7 +118,12 @@ test("a new market's desk leads from the first harvester to the first listing", 
   const { signIn } = await startServer();
   const operator = await signIn(OPERATOR_EMAIL);
   const desk = () => operator.get('/desk');
-  expect(await desk()).toEqual({ firstStep: 'add_harvester', needCount: 0, roleRequestCount: 0 });
+  expect(await desk()).toEqual({
+    firstStep: 'add_harvester',
+    needCount: 0,
+    roleRequestCount: 0,
+    stuckLetterCount: 0,
+  });
   const { id } = await operator.post<Harvester>('/harvesters', { ...HARVESTER, vetted: false });
   await operator.post('/listings', { ...LISTING, harvesterId: id, status: 'draft' });
   expect(await desk()).toMatchObject({ firstStep: 'vet_harvester' });

@@ -111,7 +111,7 @@ test('the billing address is mailed each PDF as it stood, however late the mail 
   market.mail.send = createSmtpSender(smtp.url, 'orders@example.com').send;
   await market.sweep();
 
-  const mails = smtp.received.filter(({ recipients }) => recipients[0] === 'accounts@example.com');
+  const mails = smtp.received.filter(({ to }) => to === 'accounts@example.com');
   for (const [subject, filename, phrase] of [
     ['Invoice INV-2027-0001', 'INV-2027-0001.pdf', 'Please pay Example Seafood Ltd. directly'],
     ['Receipt for INV-2027-0001', 'INV-2027-0001-receipt.pdf', 'PAID IN FULL $126.00'],

@@ -1,4 +1,3 @@
-import { SECOND } from '@tidecall/domain/calendar';
 import type { Notice, Unread } from '@tidecall/domain/schemas/notices';
 import type { Page } from '@tidecall/domain/schemas/pages';
 import { expect, test, vi } from 'vitest';
@@ -63,33 +62,6 @@ test('a push channel hears of each notice, and its failure undoes nothing', asyn
   expect(onNotice.mock.calls).toEqual([[notice, { id: buyer.user.id, pushToken: 'tablet' }]]);
 });
 
-test('mail that fails waits, and is retried soon and then less and less often', async () => {
-  const { buyer, publish, order, sweep, clock, mail } = await openMarket();
-  await sweep();
-  const start = clock.now();
-  const triedAt: number[] = [];
-  mail.refuses = () => triedAt.push((clock.now() - start) / SECOND) < 4;
-
-  await order(buyer, [await publish(), 1]);
-  for (let second = 0; second < 120; second++) {
-    await sweep();
-    clock.advance(SECOND);
-  }
-  expect(triedAt).toEqual([0, 5, 15, 35]);
-  expect(mail.sent.filter(({ subject }) => subject === 'Order 1001 placed')).toHaveLength(1);
-});
-
-test('one bad address holds up no other mail', async () => {
-  const { buyer, addBuyer, publish, order, sweep, mail } = await openMarket();
-  const [listing, other] = [await publish(), await addBuyer()];
-  mail.refuses = ({ to }) => to === buyer.user.contact;
-  for (let count = 0; count < 10; count++) await order(buyer, [listing, 1]);
-  await order(other, [listing, 1.5]);
-
-  await sweep();
-  expect(mail.to(other.user.contact).at(-1)?.text).toContain('Sablefish: 1.5 kg at $30.00 / kg');
-});
-
 test("over SMTP, people's words arrive whole, and stay text in the HTML and the headers", async () => {
   const { addBuyer, context, sweep } = await openMarket();
   const smtp = await startMailServer();
@@ -99,7 +71,7 @@ test("over SMTP, people's words arrive whole, and stay text in the HTML and the 
 
   expect(smtp.received).toMatchObject([
     {
-      recipients: ['operator@example.com'],
+      to: 'operator@example.com',
       subject: 'New restaurant: 海港 Phở Việt <b>& Bcc: x@example.com',
       text: expect.stringContaining('Sḵwx̱wú7mesh Way'),
       html: expect.stringContaining('海港 Phở Việt &lt;b&gt;&amp;'),

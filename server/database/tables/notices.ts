@@ -15,8 +15,10 @@ export interface OutboxRow {
   /** A `Letter`, as JSON. */
   letter: string;
   attempts: number;
-  /** When it is next tried. A server claims it by moving this ahead. */
+  /** When it is next tried. */
   dueAt: Instant;
+  /** Until then, one server is sending it. */
+  claimedUntil: Instant | null;
   lastError: string | null;
   createdAt: Instant;
 }

@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { countRows } from '../../database/count-rows';
 import { findNeeds } from '../aggregation/find-needs';
 import { findHarvesters } from '../harvesters/queries';
+import { isStuck } from '../notices/stuck-letters';
 import { isAsking } from '../people/queries';
 
 async function findFirstStep(context: Context): Promise<Desk['firstStep']> {
@@ -24,6 +25,7 @@ export async function readDesk(context: Context): Promise<Desk> {
   return {
     roleRequestCount: await countRows(db, db.selectFrom('users').select('id').where(isAsking)),
     needCount: (await findNeeds(context)).length,
+    stuckLetterCount: await countRows(db, db.selectFrom('outbox').select('id').where(isStuck)),
     firstStep: await findFirstStep(context),
   };
 }

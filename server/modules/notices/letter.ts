@@ -14,3 +14,7 @@ export const letterSchema = z.object({
   invoice: invoiceSchema.optional(),
 });
 export type Letter = z.output<typeof letterSchema>;
+
+export function readLetter(stored: { letter: string }): Letter {
+  return letterSchema.parse(JSON.parse(stored.letter));
+}
