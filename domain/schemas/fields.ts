@@ -1,15 +1,13 @@
 import * as z from 'zod';
 import { readPhone } from '../contact';
 import { LIMITS } from '../limits';
+import { plainLine, plainText } from '../plain-text';
 import { isExactQty } from '../quantity';
 import type { Reading } from '../typed-number';
 
-// The C0 and C1 controls, less the tab and line breaks that a note may hold.
-const CONTROLS = /[^\t\n\r -~\u00a0-\uffff]/g;
-
 export const idField = z
   .string('An id is needed.')
-  .overwrite((text) => text.replace(CONTROLS, ''))
+  .overwrite(plainText)
   .min(1, 'An id is needed.')
   .max(64, 'An id has at most 64 characters.');
 
@@ -17,7 +15,7 @@ export const idField = z
 export function nameField(missing: string): z.ZodString {
   return z
     .string(missing)
-    .overwrite((text) => text.replace(CONTROLS, '').replace(/\s+/g, ' ').trim())
+    .overwrite(plainLine)
     .min(1, missing)
     .max(LIMITS.nameLength, 'Keep this to 120 characters or fewer.');
 }
@@ -25,14 +23,14 @@ export function nameField(missing: string): z.ZodString {
 /** One line that may be left out. A blank one is stored as null. */
 export const optionalNameField = z
   .string('This must be text.')
-  .transform((text) => text.trim() || null)
+  .transform((text) => plainLine(text) || null)
   .pipe(nameField('This must be text.').nullable())
   .nullable();
 
 /** Free text that may be left out. A blank one is stored as null. */
 export const noteField = z
   .string('A note must be text.')
-  .overwrite((text) => text.replace(CONTROLS, '').trim())
+  .overwrite(plainText)
   .max(LIMITS.noteLength, 'Keep a note to 2,000 characters or fewer.')
   .transform((text) => text || null)
   .nullable();
@@ -43,7 +41,7 @@ export function readField<T>(
   problem: string,
 ): z.ZodType<T, string> {
   return z.string(problem).transform((text, context) => {
-    const value = read(text);
+    const value = read(plainText(text));
     if (value !== undefined) return value;
     context.addIssue(problem);
     return z.NEVER;
@@ -53,7 +51,7 @@ export function readField<T>(
 /** A form's text, with the value or the problem that `read` finds in it. */
 export function typedField<T>(read: (text: string) => Reading<T>): z.ZodType<T, string> {
   return z.string().transform((text, context) => {
-    const reading = read(text);
+    const reading = read(plainText(text));
     if (reading.problem === undefined) return reading.value;
     context.addIssue(reading.problem);
     return z.NEVER;
@@ -63,11 +61,11 @@ export function typedField<T>(read: (text: string) => Reading<T>): z.ZodType<T, 
 const address = z.email().max(254);
 
 function readEmail(text: string): string | undefined {
-  return address.safeParse(text.trim().toLowerCase()).data;
+  return address.safeParse(text.toLowerCase()).data;
 }
 
 function orBlank<T>(read: (text: string) => T): (text: string) => T | null {
-  return (text) => (text.trim() ? read(text) : null);
+  return (text) => (text ? read(text) : null);
 }
 
 const EMAIL_HINT = 'Enter an e-mail address, like chef@example.com.';

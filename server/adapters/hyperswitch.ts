@@ -1,5 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { SECOND } from '@tidecall/domain/calendar';
+import { plainLine } from '@tidecall/domain/plain-text';
 import { idField } from '@tidecall/domain/schemas/fields';
 import { z } from 'zod';
 import {
@@ -34,8 +35,8 @@ const linkSchema = z.object({ payment_link: z.object({ link: z.url({ protocol: /
 const paymentSchema = z.object({
   status: z.string(),
   amount: z.int().min(0),
-  currency: z.string(),
-  error_message: z.string().nullish(),
+  currency: z.string().overwrite(plainLine),
+  error_message: z.string().overwrite(plainLine).nullish(),
 });
 const eventSchema = z.object({ content: z.object({ object: z.object({ payment_id: idField }) }) });
 

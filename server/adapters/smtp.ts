@@ -15,8 +15,10 @@ export function createSmtpSender(url: string, from: string): MailSender {
   });
   return {
     async send({ to, ...content }) {
+      // Left whole, "=?" in a name would start an encoded word, which mail programs decode.
+      const subject = content.subject.replaceAll('=?', '=\u2060?');
       // As an object, the address is never parsed as a list of recipients.
-      await transport.sendMail({ ...content, from, to: { name: '', address: to } });
+      await transport.sendMail({ ...content, subject, from, to: { name: '', address: to } });
     },
   };
 }
