@@ -1,4 +1,6 @@
+import { DAY } from '@tidecall/domain/calendar';
 import { expect, test } from 'vitest';
+import { openInvoice } from '../support/deliveries';
 import { inboxOf, openMarket } from '../support/market';
 import { expectRefused } from '../support/refused';
 import { startServer } from '../support/server';
@@ -84,4 +86,38 @@ test('signing out stops the pushes to that device', async () => {
   await buyer.patch('/me', { pushToken: 'tablet' });
   await buyer.post('/auth/sign-out');
   expect((await signIn(buyer.user.contact)).user.pushToken).toBeNull();
+});
+
+test('pushes also stop when the last session lapses', async () => {
+  const { buyer, harvester, signIn, clock, sweep } = await openMarket();
+  await buyer.patch('/me', { pushToken: 'tablet' });
+  clock.advance(29 * DAY);
+  await harvester.patch('/me', { pushToken: 'phone' });
+  clock.advance(DAY);
+  await sweep();
+  expect((await signIn(buyer.user.contact)).user.pushToken).toBeNull();
+  expect(await harvester.get('/me')).toMatchObject({ pushToken: 'phone' });
+});
+
+test('switching a role request back and forth cannot flood the operators', async () => {
+  const { signIn, operator } = await openMarket();
+  const newcomer = await signIn('mara@example.com');
+  const ask = (role: string) => newcomer.post('/auth/role-request', { role, displayName: 'Mara' });
+  const heard = async () => (await inboxOf(operator)).filter(({ path }) => path === '/people');
+  for (let turn = 0; turn < 10; turn++) await ask(turn % 2 ? 'operator' : 'harvester');
+  expect(await heard()).toHaveLength(3);
+  expect(await newcomer.get('/me')).toMatchObject({ requestedRole: 'operator' });
+
+  await operator.post('/notifications/read', { all: true });
+  await ask('harvester');
+  expect(await heard()).toHaveLength(4);
+});
+
+test("a bookkeeper who deletes their account still gets their restaurant's invoice", async () => {
+  const market = await openMarket();
+  const { billingEmail } = market.buyer.restaurant;
+  await openInvoice(market);
+  await (await market.signIn(billingEmail)).delete('/me');
+  await market.sweep();
+  expect(market.mail.to(billingEmail).at(-1)?.subject).toBe('Invoice INV-2027-0001');
 });

@@ -16,7 +16,16 @@ export function deleteAccount(context: Context, caller: User): Promise<void> {
     const { restaurantId } = await getUser(tx, id);
     if (restaurantId) await closeRestaurant(tx, restaurantId);
 
-    await db.deleteFrom('outbox').where('recipient', '=', contact).execute();
+    // An address that a restaurant is billed at must still get that restaurant's invoices.
+    const billed = db
+      .selectFrom('restaurants')
+      .select('billingEmail')
+      .where('closedAt', 'is', null);
+    await db
+      .deleteFrom('outbox')
+      .where('recipient', '=', contact)
+      .where('recipient', 'not in', billed)
+      .execute();
     // The operators' notices of a role request hold the person's name and contact.
     await db.deleteFrom('notices').where('recordId', '=', id).execute();
     await db.deleteFrom('users').where('id', '=', id).execute();
