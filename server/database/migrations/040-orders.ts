@@ -19,6 +19,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('confirmedAt', 'text')
     .addColumn('deliveredAt', 'text')
     .addColumn('cancelledAt', 'text')
+    .addColumn('asCancelled', 'text')
     .execute();
   await addIndex(db, 'orders', ['restaurantId', 'number']);
   await addIndex(db, 'orders', ['restaurantId', 'checkoutKey']);

@@ -20,9 +20,10 @@ export interface OrderRow extends Pick<
   /** The Idempotency-Key of the checkout that made it, and a digest of that cart. */
   checkoutKey: string | null;
   cartHash: string | null;
+  /** Its cutoff and lines when it was cancelled, as JSON. Their listings are free to change after that. */
+  asCancelled: string | null;
 }
 
-/** Species and unit are copied, since a listing unlocks them when all its orders are cancelled. */
 export interface OrderLineRow extends Pick<
   OrderLine,
   'id' | 'orderId' | 'listingId' | 'species' | 'unit' | 'unitPrice' | 'lotId' | 'shortfall'

@@ -18,6 +18,8 @@ export function cancelOrder(context: Context, user: User, id: string): Promise<O
     checkState(cancelBar(order, tx.now));
 
     await moveOrder(tx, order, 'cancelled');
+    const asCancelled = JSON.stringify({ cutoffAt: order.cutoffAt, lines: order.lines });
+    await tx.db.updateTable('orders').set({ asCancelled }).where('id', '=', id).execute();
     await releaseStock(tx, order.lines);
     if (user.role === 'operator') await notify(tx, [orderCancelledByMarket(order)]);
     await touchWeeks(tx, [order]);

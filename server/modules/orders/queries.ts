@@ -1,4 +1,4 @@
-import type { Order, OrderLine } from '@tidecall/domain/schemas/orders';
+import { orderSchema, type Order, type OrderLine } from '@tidecall/domain/schemas/orders';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import type { Instant } from '../../database/columns';
@@ -10,6 +10,8 @@ import { withQuantities } from './queue';
 
 type Head = OrderRow & Pick<Order, 'restaurantName' | 'invoiceId' | 'invoiceNumber'>;
 type Line = OrderLineRow & OrderLine & { cutoffAt: Instant };
+
+const asCancelledSchema = orderSchema.pick({ cutoffAt: true, lines: true });
 
 export function selectOrders(
   db: Database,
@@ -37,7 +39,10 @@ function toLine({ position, queuePlace, cutoffAt, ...line }: Line): OrderLine {
   return withQuantities(line);
 }
 
-function toOrder({ upcoming, checkoutKey, cartHash, ...head }: Head, lines: Line[]): Order {
+function toOrder(row: Head, lines: Line[]): Order {
+  const { upcoming, checkoutKey, cartHash, asCancelled, ...head } = row;
+  if (asCancelled) return { ...head, ...asCancelledSchema.parse(JSON.parse(asCancelled)) };
+
   const live = lines.filter((line) => line.shortfall !== 'withdrawn');
   const cutoffs = (live.length > 0 ? live : lines).map((line) => line.cutoffAt);
   return { ...head, cutoffAt: cutoffs.reduce((a, b) => (a < b ? a : b)), lines: lines.map(toLine) };
