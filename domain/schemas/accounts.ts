@@ -52,7 +52,7 @@ export type RoleRequest = z.output<typeof roleRequestSchema>;
 export const profileChangeSchema = personNameSchema
   .extend({
     pushToken: z
-      .string()
+      .string('A push token must be text.')
       .max(512, 'A push token has at most 512 characters.')
       .regex(/^[ -~]*$/, 'A push token is plain ASCII text.')
       .nullable(),

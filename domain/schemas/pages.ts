@@ -9,7 +9,7 @@ export const pageQuerySchema = z.object({
     .min(1, LIMIT_HINT)
     .max(200, LIMIT_HINT)
     .default(50),
-  cursor: z.string().optional(),
+  cursor: z.string('Give only one cursor.').optional(),
 });
 export type PageQuery = z.output<typeof pageQuerySchema>;
 

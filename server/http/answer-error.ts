@@ -21,10 +21,9 @@ function asRefusal(error: FastifyError): Refusal | undefined {
   const issue = error.validation?.[0];
   if (!issue) return undefined;
   const field = issue.instancePath.slice(1).replaceAll('/', '.');
-  if (!field && issue.keyword === 'invalid_type') {
-    return new Refusal('invalid', 'Send the fields as a JSON object.');
-  }
-  return new Refusal('invalid', issue.message ?? error.message, field ? { field } : {});
+  const message =
+    issue.params.expected === 'object' ? 'Send the fields as a JSON object.' : issue.message;
+  return new Refusal('invalid', message ?? error.message, field ? { field } : {});
 }
 
 /** The one place where an error becomes an HTTP answer. */

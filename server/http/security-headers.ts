@@ -1,8 +1,10 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import helmet from 'helmet';
 import type { Settings } from '../settings';
 
-export function addSecurityHeaders(app: FastifyInstance, settings: Settings): void {
+type Hook = (request: FastifyRequest, reply: FastifyReply, done: () => void) => void;
+
+export function securityHeaders(settings: Settings): Hook {
   // Over plain http, as on a LAN, these would break the app or fill its console with warnings.
   const https = settings.publicUrl.startsWith('https:');
 
@@ -29,7 +31,5 @@ export function addSecurityHeaders(app: FastifyInstance, settings: Settings): vo
       },
     },
   });
-  app.addHook('onRequest', (request, reply, done) => {
-    setHeaders(request.raw, reply.raw, () => done());
-  });
+  return (request, reply, done) => setHeaders(request.raw, reply.raw, () => done());
 }

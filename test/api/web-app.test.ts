@@ -56,3 +56,51 @@ test('only our own scripts run, and only an https address insists on https', asy
     expect(headers['x-content-type-options']).toBe('nosniff');
   }
 });
+
+test('with nothing set, a page loads only from its own server and no other site can frame it', async () => {
+  const { headers } = await (await startWithWebApp())('/');
+  expect(String(headers['content-security-policy']).split(';')).toEqual(
+    expect.arrayContaining([
+      "default-src 'self'",
+      "object-src 'none'",
+      "base-uri 'none'",
+      "form-action 'self'",
+      "frame-ancestors 'self'",
+    ]),
+  );
+  expect(headers['content-security-policy']).not.toMatch(/\*|https?:|unsafe-eval/);
+  expect(headers).toMatchObject({
+    'referrer-policy': 'no-referrer',
+    'x-content-type-options': 'nosniff',
+  });
+  expect(headers).not.toHaveProperty('access-control-allow-origin');
+});
+
+test("a bad address gives no 5xx, and nothing from outside the app's folder", async () => {
+  const webRoot = join(tempFolder(), 'web');
+  mkdirSync(webRoot);
+  writeFileSync(join(webRoot, 'index.html'), PAGE);
+  writeFileSync(join(webRoot, '../beside.txt'), 'Not part of the app');
+  const { app } = await startServer({ parts: { webRoot } });
+
+  const outside = ['/..%2fbeside.txt', '/%2e%2e%2fbeside.txt', '/..%5cbeside.txt'];
+  const malformed = [
+    '/%00.js',
+    '/%ff',
+    '/%ed%a0%80',
+    `/${'a'.repeat(5000)}.js`,
+    '/index.html/a.js',
+  ];
+  for (const url of [...outside, ...malformed, '/', '/order/42']) {
+    for (const headers of [
+      {},
+      { range: 'bytes=999-' },
+      { 'if-match': '"a"' },
+      { 'accept-encoding': ';,q' },
+    ]) {
+      const { statusCode, body } = await app.inject({ url, headers });
+      expect.soft(statusCode, `${url.slice(0, 30)} ${JSON.stringify(headers)}`).toBeLessThan(500);
+      expect.soft(body).not.toContain('Not part of the app');
+    }
+  }
+});
