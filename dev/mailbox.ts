@@ -20,6 +20,7 @@ export interface Mailbox {
 export async function startMailbox(onMail: (mail: ReceivedMail) => void): Promise<Mailbox> {
   const smtp = new SMTPServer({
     authOptional: true,
+    onAuth: ({ username }, _session, done) => done(null, { user: username }),
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,

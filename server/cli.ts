@@ -18,7 +18,7 @@ Options:
   -v, --version  Show the version
 
 Settings come from the environment, or from a .env file in the working folder.
-.env.example explains each one.`;
+Each is explained in ${fileURLToPath(new URL('../../.env.example', import.meta.url))}`;
 
 async function serveUntilSignalled(): Promise<void> {
   const webRoot = fileURLToPath(new URL('../web', import.meta.url));
@@ -26,10 +26,13 @@ async function serveUntilSignalled(): Promise<void> {
     webRoot: existsSync(webRoot) ? webRoot : null,
   });
   const signal = await new Promise((resolve) => {
-    process.once('SIGTERM', resolve).once('SIGINT', resolve);
+    // Not `once`: under npm, Ctrl+C arrives twice, and the second would end the process.
+    process.on('SIGTERM', resolve).on('SIGINT', resolve);
   });
   server.context.log.info({ signal }, 'Finishing the work under way');
   await server.close();
+  // The SMS module may have left a socket or a timer open.
+  process.exit(0);
 }
 
 async function main(): Promise<void> {

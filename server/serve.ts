@@ -6,6 +6,7 @@ import { createSmtpSender } from './adapters/smtp';
 import { createContext, type Context, type Parts } from './context';
 import { createServer } from './create-server';
 import { openDatabase } from './database/open-database';
+import { drain } from './http/drain';
 import { startSweeps } from './jobs/sweeps';
 import type { Settings } from './settings';
 
@@ -46,7 +47,7 @@ export async function serve(
     http: app.server,
     context,
     async close() {
-      await Promise.all([app.close(), stopSweeps()]);
+      await Promise.all([drain(app), stopSweeps()]);
       await parts.db.destroy();
     },
   };

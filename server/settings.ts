@@ -18,7 +18,7 @@ const proxy = z.union([
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
 ]);
 
-const variables = z.object({
+export const variables = z.object({
   HOST: text.default('127.0.0.1'),
   PORT: wholeNumber(0, 65535).default(4000),
   PUBLIC_URL: webAddress.optional(),

@@ -19,9 +19,15 @@ const MIGRATIONS: Record<string, Migration> = {
   '070-outbox-claims': outboxClaims,
 };
 
+const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
+
 /** Also refuses a database that holds a migration which this version does not know. */
 export async function migrate(db: Kysely<Tables>): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error: cause } = await migrator.migrateToLatest();
-  if (cause) throw new Error(`DATABASE_URL cannot be migrated: ${String(cause)}`, { cause });
+  if (!cause) return;
+  const reason = UNKNOWN_MIGRATION.test(String(cause))
+    ? 'is from a newer version of Tidecall. Run that version, or restore an older backup.'
+    : `cannot be migrated: ${String(cause)}`;
+  throw new Error(`DATABASE_URL ${reason}`, { cause });
 }

@@ -4,7 +4,8 @@ import type { FastifyInstance } from 'fastify';
 export function logCalls(app: FastifyInstance): void {
   app.addHook('onResponse', ({ method, url, log }, { statusCode, elapsedTime }, done) => {
     const level = method === 'GET' && statusCode < 400 ? 'debug' : 'info';
-    const [path] = url.split('?');
+    // A sign-in link's code follows a #, which a mail scanner may encode and send along.
+    const [path] = url.split(/[?#]|%23/);
     log[level]({ method, path, status: statusCode, ms: Math.round(elapsedTime) }, 'Answered');
     done();
   });
