@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   cacheDir: '.cache/vitest',
   test: {
-    include: ['{domain,server,dev,scripts}/**/*.test.ts', 'test/api/**/*.test.ts'],
+    include: ['{domain,server,dev,scripts}/**/*.test.ts', 'test/{api,release}/**/*.test.ts'],
     // Each test builds a server and a database of its own, so files can share their modules.
     isolate: false,
     testTimeout: 30_000,
