@@ -2,7 +2,7 @@ import { SECOND } from '@tidecall/domain/calendar';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import * as z from 'zod';
 import type { Bank } from './bank';
-import { newPaymentSchema, UNPAID, type Payment } from './payment';
+import { CANCELLABLE, newPaymentSchema, UNPAID, type Payment } from './payment';
 
 export type ById = { Params: { id: string } };
 
@@ -47,7 +47,9 @@ export function apiRoutes(api: FastifyInstance, bank: Bank, host: string): void 
   api.post<ById>('/payments/:id/cancel', async ({ params }, reply) => {
     const payment = bank.find(params.id);
     if (!payment) return unknownPayment(reply);
-    if (payment.status !== UNPAID) return refuse(reply, 400, 'IR_14', 'It is too late to cancel');
+    if (!CANCELLABLE.includes(payment.status)) {
+      return refuse(reply, 400, 'IR_14', 'It is too late to cancel');
+    }
     return Object.assign(payment, { status: 'cancelled' });
   });
 }

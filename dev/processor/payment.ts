@@ -27,6 +27,14 @@ export interface Payment {
 
 export const UNPAID = 'requires_payment_method';
 
+/** The statuses from which Hyperswitch's API description allows a payment to be cancelled. */
+export const CANCELLABLE = [
+  UNPAID,
+  'requires_confirmation',
+  'requires_customer_action',
+  'requires_capture',
+];
+
 /** An expired link takes no card, but its payment stays unpaid until someone cancels it. */
 export function takesCard({ status, expires_on }: Payment, now: number): boolean {
   return status === UNPAID && now < Date.parse(expires_on);
