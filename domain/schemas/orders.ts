@@ -47,6 +47,8 @@ export const orderSchema = z.object({
   /** Its invoice, unless that is void. */
   invoiceId: z.string().nullable(),
   invoiceNumber: z.string().nullable(),
+  /** The rate on that invoice, which the market's may have left behind. */
+  gstPercent: z.number().nullable(),
   lines: z.array(orderLineSchema),
 });
 export type Order = z.output<typeof orderSchema>;

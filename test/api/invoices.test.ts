@@ -73,6 +73,7 @@ test('no later edit to a restaurant, listing, harvester or setting changes an in
   context.settings.gstPercent = 7;
   context.settings.seller.name = 'New Seller';
   expect(await buyer.get(`/invoices/${invoice.id}`)).toEqual(invoice);
+  expect([order.gstPercent, (await market.orderNow(order)).gstPercent]).toEqual([null, 5]);
 });
 
 test('voiding takes a reason and keeps the record, and the delivery can be entered again', async () => {

@@ -1,3 +1,4 @@
+import { fromThousandths } from '@tidecall/domain/quantity';
 import { orderSchema, type Order, type OrderLine } from '@tidecall/domain/schemas/orders';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
@@ -8,7 +9,7 @@ import { groupBy } from '../../group-by';
 import { notFound } from '../../refuse';
 import { withQuantities } from './queue';
 
-type Head = OrderRow & Pick<Order, 'restaurantName' | 'invoiceId' | 'invoiceNumber'>;
+type Head = OrderRow & Pick<Order, 'restaurantName' | 'invoiceId' | 'invoiceNumber' | 'gstPercent'>;
 type Line = OrderLineRow & OrderLine & { cutoffAt: Instant };
 
 const asCancelledSchema = orderSchema.pick({ cutoffAt: true, lines: true });
@@ -31,6 +32,7 @@ export function selectOrders(
       return [
         invoice.select('invoices.id').as('invoiceId'),
         invoice.select('invoices.number').as('invoiceNumber'),
+        invoice.select('invoices.gstPercent').as('gstPercent'),
       ];
     });
 }
@@ -45,7 +47,12 @@ function toOrder(row: Head, lines: Line[]): Order {
 
   const live = lines.filter((line) => line.shortfall !== 'withdrawn');
   const cutoffs = (live.length > 0 ? live : lines).map((line) => line.cutoffAt);
-  return { ...head, cutoffAt: cutoffs.reduce((a, b) => (a < b ? a : b)), lines: lines.map(toLine) };
+  return {
+    ...head,
+    gstPercent: head.gstPercent && fromThousandths(head.gstPercent),
+    cutoffAt: cutoffs.reduce((a, b) => (a < b ? a : b)),
+    lines: lines.map(toLine),
+  };
 }
 
 /** Completes orders with their lines, in one query for them all. */
