@@ -1,9 +1,9 @@
 import { dayOf } from '@tidecall/domain/calendar';
 import { compareStops, stopState } from '@tidecall/domain/delivery-rules';
+import { groupBy } from '@tidecall/domain/group-by';
 import type { Round, RoundQuery, Stop, StopKey } from '@tidecall/domain/schemas/deliveries';
 import type { Context } from '../../context';
 import type { Filter } from '../../database/tables';
-import { groupBy } from '../../group-by';
 import { notFound } from '../../refuse';
 import { findInvoices } from '../invoices/queries';
 import { findOrders } from '../orders/queries';

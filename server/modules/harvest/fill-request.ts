@@ -1,10 +1,10 @@
 import { allocate } from '@tidecall/domain/allocation';
+import { groupBy } from '@tidecall/domain/group-by';
 import { toThousandths } from '@tidecall/domain/quantity';
 import { outcomeOf } from '@tidecall/domain/request-states';
 import type { HarvestRequest } from '@tidecall/domain/schemas/harvest';
 import { toInstant } from '../../database/columns';
 import type { Tx } from '../../database/transact';
-import { groupBy } from '../../group-by';
 import { notify } from '../notices/notify';
 import { readQueue, saveLines } from '../orders/queue';
 import { settleOrders } from '../orders/settle-orders';

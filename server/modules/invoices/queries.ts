@@ -1,9 +1,9 @@
+import { groupBy } from '@tidecall/domain/group-by';
 import { fromThousandths } from '@tidecall/domain/quantity';
 import { partiesSchema, type Invoice } from '@tidecall/domain/schemas/invoices';
 import type { Context } from '../../context';
 import type { Filter } from '../../database/tables';
 import type { InvoiceRow } from '../../database/tables/invoices';
-import { groupBy } from '../../group-by';
 import { notFound } from '../../refuse';
 
 /** Completes invoices with their lines, corrections and last attempts, in one query for each kind. */

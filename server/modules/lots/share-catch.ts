@@ -1,6 +1,6 @@
+import { groupBy } from '@tidecall/domain/group-by';
 import type { HarvestRequest, Lot } from '@tidecall/domain/schemas/harvest';
 import type { Tx } from '../../database/transact';
-import { groupBy } from '../../group-by';
 import { fillRequest } from '../harvest/fill-request';
 import { readQueue, saveLines } from '../orders/queue';
 

@@ -1,10 +1,10 @@
+import { groupBy } from '@tidecall/domain/group-by';
 import { noticePath } from '@tidecall/domain/notice-path';
 import type { NoticeRecord } from '@tidecall/domain/schemas/notices';
 import { batches } from '../../database/batches';
 import { newId, toInstant } from '../../database/columns';
 import type { NoticeRow } from '../../database/tables/notices';
 import type { Tx } from '../../database/transact';
-import { groupBy } from '../../group-by';
 import { findRecipients, type Audience } from './audience';
 import type { Letter } from './letter';
 import { toNotice } from './queries';

@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@tidecall/domain/calendar';
+import { groupBy } from '@tidecall/domain/group-by';
 import type { Context } from '../../context';
 import { toInstant } from '../../database/columns';
 import type { OutboxRow } from '../../database/tables/notices';
-import { groupBy } from '../../group-by';
 import { claimLetters, isUnclaimed, tryLetter } from './try-letter';
 
 const AT_ONCE = 8;

@@ -1,3 +1,4 @@
+import { groupBy } from '@tidecall/domain/group-by';
 import { ORDERING_PAUSED } from '@tidecall/domain/ordering';
 import { sumQty } from '@tidecall/domain/quantity';
 import { Refusal } from '@tidecall/domain/refusal';
@@ -5,7 +6,6 @@ import type { User } from '@tidecall/domain/schemas/accounts';
 import type { Checkout, Order } from '@tidecall/domain/schemas/orders';
 import type { Context } from '../../context';
 import { transact } from '../../database/transact';
-import { groupBy } from '../../group-by';
 import { touchWeeks } from '../listings/touch-weeks';
 import { notify } from '../notices/notify';
 import { getRestaurantRow } from '../restaurants/queries';

@@ -1,3 +1,4 @@
+import { groupBy } from '@tidecall/domain/group-by';
 import { fromThousandths } from '@tidecall/domain/quantity';
 import { orderSchema, type Order, type OrderLine } from '@tidecall/domain/schemas/orders';
 import type { SelectQueryBuilder } from 'kysely';
@@ -5,7 +6,6 @@ import type { Context } from '../../context';
 import type { Instant } from '../../database/columns';
 import type { Database, Filter, Tables } from '../../database/tables';
 import type { OrderLineRow, OrderRow } from '../../database/tables/orders';
-import { groupBy } from '../../group-by';
 import { notFound } from '../../refuse';
 import { withQuantities } from './queue';
 

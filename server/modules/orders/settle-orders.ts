@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
+import { groupBy } from '@tidecall/domain/group-by';
 import { statusFromLines } from '@tidecall/domain/order-states';
 import type { OrderStatus } from '@tidecall/domain/schemas/orders';
 import { batches } from '../../database/batches';
 import type { Tx } from '../../database/transact';
-import { groupBy } from '../../group-by';
 import { stateColumns } from './move-order';
 
 async function settleBatch({ db, now }: Tx, ids: string[]): Promise<[string, OrderStatus][]> {
