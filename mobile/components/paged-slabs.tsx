@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
@@ -9,8 +8,8 @@ import { itemsOf } from '@/store/paging';
 import { Button } from './button';
 import { FieldNote } from './field-note';
 import { Column } from './layout';
+import { List } from './list';
 import { Loaded } from './loaded';
-import { PullToRefresh } from './pull-to-refresh';
 import { Scene, SceneSlab } from './scene';
 import { RowsSkeleton } from './skeleton';
 import { Slab } from './slab';
@@ -30,9 +29,6 @@ interface Props<T> {
   /** One slab. It is recycled for other items, so keep state such as an open sheet in the screen. */
   children: (item: T) => ReactNode;
 }
-
-// The list would otherwise hide a new first item above its top edge.
-const STAY_PUT = { disabled: true };
 
 /** The next page comes by itself as the end nears. This is for when it could not. */
 function MoreSlab({ query }: { query: PagedQuery<unknown> }): ReactNode {
@@ -74,18 +70,15 @@ export function PagedSlabs<T extends { id: string }>({
         ) : (
           <View style={styles.frame}>
             <View style={styles.gutters}>
-              <FlashList
+              <List
                 key={columns}
                 testID="paged-slabs"
                 data={items}
                 numColumns={columns}
-                keyExtractor={({ id }) => id}
                 renderItem={({ item }) => <View style={styles.cell}>{children(item)}</View>}
                 onEndReached={reachEnd}
                 onEndReachedThreshold={1}
-                maintainVisibleContentPosition={STAY_PUT}
-                keyboardShouldPersistTaps="handled"
-                refreshControl={<PullToRefresh onRefresh={refresh} />}
+                onRefresh={refresh}
                 contentContainerStyle={{ paddingBottom }}
                 ListHeaderComponent={
                   header ? (

@@ -226,3 +226,23 @@ test('loading, failed and empty each show alone, and none flashes for another', 
     'No availability published for this week yet.',
   ]);
 });
+
+test('Tab meets the cards in the order shown, after scrolling and filtering too', async ({
+  market,
+  openWindow,
+}) => {
+  for (const { name, category } of SPECIES) await market.publish({ species: name, category });
+  const page = await openWindow(market.buyer);
+  const inDocument = () =>
+    page
+      .getByTestId('listing-card')
+      .evaluateAll((cards) => cards.map((each) => each.firstChild.ariaLabel.split('.')[0]));
+
+  await card(page, 'Albacore tuna').hover();
+  await page.mouse.wheel(0, 1200);
+  await expect(card(page, 'Albacore tuna')).toBeHidden();
+  await expect(async () => expect(await inDocument()).toEqual(await speciesShown(page))).toPass();
+  await page.getByRole('searchbox').fill('salmon');
+  await expect(card(page, 'Chinook salmon')).toBeVisible();
+  await expect(async () => expect(await inDocument()).toEqual(await speciesShown(page))).toPass();
+});

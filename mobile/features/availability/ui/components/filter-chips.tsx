@@ -1,18 +1,21 @@
 import type { Listing } from '@tidecall/domain/schemas/listings';
 import { CATEGORIES, CATEGORY_NAMES } from '@tidecall/domain/species';
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { TextButton } from '@/components/button';
 import { Chip, ChipStrip, RemovableChip } from '@/components/chip';
 import { activeFilters, NO_FILTERS, type Filters } from '../../filters';
 
+/** Reaches the chips inside the list without redrawing the list. */
+export const ChosenFilters = createContext(NO_FILTERS);
+
 interface Props {
   /** What the other filters leave, in every category. */
   matches: readonly Listing[];
-  filters: Filters;
   onChange: (change: Partial<Filters>) => void;
 }
 
-export function FilterChips({ matches, filters, onChange }: Props): ReactNode {
+export function FilterChips({ matches, onChange }: Props): ReactNode {
+  const filters = useContext(ChosenFilters);
   const active = activeFilters(filters);
   return (
     <>

@@ -1,11 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Listing, Week } from '@tidecall/domain/schemas/listings';
 import { countOf } from '@tidecall/domain/words';
 import { router } from 'expo-router';
-import { useDeferredValue, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { memo, useDeferredValue, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
-import { PullToRefresh } from '@/components/pull-to-refresh';
+import { List, type ListRef } from '@/components/list';
 import { Scene } from '@/components/scene';
 import { TallSlab } from '@/components/slab';
 import { SHADOW, SPACE, TARGET } from '@/constants/theme';
@@ -19,7 +18,7 @@ import type { Settling } from '../../hooks/use-settling';
 import { useSteadyOrder } from '../../hooks/use-steady-order';
 import { inCategory, matchListings } from '../../match-listings';
 import { sortListings } from '../../sort-listings';
-import { FilterChips } from './filter-chips';
+import { ChosenFilters, FilterChips } from './filter-chips';
 import { ListingCard } from './listing-card';
 
 interface Props {
@@ -32,26 +31,33 @@ interface Props {
   settling: Settling;
 }
 
-// The list would otherwise chase a card to wherever a new sort puts it.
-const STAY_PUT = { disabled: true };
-
 // Enough to have the next row ready. Every card drawn ahead is drawn again at each keystroke.
 const DRAW_AHEAD = 100;
 
 const openListing = (id: string): void => router.navigate(`/listing/${id}`);
 
-export function ListingGrid({
-  week: latestWeek,
-  filters: latestFilters,
+/** A chip or a typed letter shows at once, and the cards follow without holding up the next one. */
+export function ListingGrid({ week, filters, settling, ...props }: Props): ReactNode {
+  const shownWeek = useDeferredValue(week);
+  const shownFilters = useDeferredValue(filters);
+  // Ahead of the week, it would sort the old listings and leave the new ones waiting.
+  const shownSettling = useDeferredValue(settling);
+  return (
+    <ChosenFilters value={filters}>
+      <Cards {...props} week={shownWeek} filters={shownFilters} settling={shownSettling} />
+    </ChosenFilters>
+  );
+}
+
+const Cards = memo(function Cards({
+  week,
+  filters,
   notice,
   onChangeFilters,
   onAdd,
   settling,
 }: Props): ReactNode {
-  // A chip or a typed letter shows at once, and the cards follow without holding up the next one.
-  const week = useDeferredValue(latestWeek);
-  const filters = useDeferredValue(latestFilters);
-  const list = useRef<FlashListRef<Listing>>(null);
+  const list = useRef<ListRef<Listing>>(null);
   const columns = useCardColumns();
   const paddingBottom = useBottomInset();
   const today = useToday();
@@ -73,24 +79,21 @@ export function ListingGrid({
 
   return (
     <TallSlab>
-      <FlashList
+      <List
         ref={list}
         testID="listing-grid"
         data={listings}
         numColumns={columns}
         drawDistance={DRAW_AHEAD}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <ListingCard listing={item} today={today} onOpen={openListing} onAdd={onAdd} />
         )}
-        maintainVisibleContentPosition={STAY_PUT}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={<PullToRefresh onRefresh={refresh} />}
+        onRefresh={refresh}
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
-            <FilterChips matches={matches} filters={latestFilters} onChange={onChangeFilters} />
+            <FilterChips matches={matches} onChange={onChangeFilters} />
             {notice && <View style={styles.notice}>{notice}</View>}
           </>
         }
@@ -117,7 +120,7 @@ export function ListingGrid({
       )}
     </TallSlab>
   );
-}
+});
 
 /** With each card's own margin, this makes the slab's usual padding. */
 const GUTTER = SPACE.l - SPACE.m / 2;
