@@ -49,6 +49,15 @@ const NO_PLATFORM_LOCALE =
   "The platform's zone data is an hour wrong for Vancouver in winter, and its locale varies by " +
   'device. Format with domain/.';
 
+const LOCALE_METHODS = ['String', 'DateString', 'TimeString', 'LowerCase', 'UpperCase'].map(
+  (ending) => ({ property: `toLocale${ending}`, message: NO_PLATFORM_LOCALE }),
+);
+
+const NOT_IN_HERMES = [
+  ...['toSorted', 'groupBy', 'fromAsync', 'withResolvers', 'isWellFormed', 'toWellFormed'],
+  ...['intersection', 'difference', 'symmetricDifference', 'isSubsetOf', 'randomUUID'],
+].map((property) => ({ property, message: "The phones' JavaScript engine, Hermes, lacks it." }));
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -109,13 +118,12 @@ export default defineConfig(
     files: ['{domain,mobile,server}/**/*.{ts,tsx}'],
     rules: {
       'no-restricted-globals': ['error', { name: 'Intl', message: NO_PLATFORM_LOCALE }],
-      'no-restricted-properties': [
-        'error',
-        ...['String', 'DateString', 'TimeString', 'LowerCase', 'UpperCase'].map((ending) => ({
-          property: `toLocale${ending}`,
-          message: NO_PLATFORM_LOCALE,
-        })),
-      ],
+      'no-restricted-properties': ['error', ...LOCALE_METHODS],
     },
+  },
+  {
+    files: ['{domain,mobile}/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.*', ...UNIT_TESTS],
+    rules: { 'no-restricted-properties': ['error', ...LOCALE_METHODS, ...NOT_IN_HERMES] },
   },
 );

@@ -17,6 +17,12 @@ const config: ExpoConfig = {
   },
   android: {
     package: 'ca.tidecall.app',
+    // Expo's template asks for these. A PDF leaves by the share sheet, which needs none.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       backgroundColor: NAVY,
       foregroundImage: './assets/images/adaptive-icon.png',

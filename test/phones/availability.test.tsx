@@ -1,11 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
-import { openApp, setAppState } from './support/phone';
-
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
-const onDisk = async () =>
-  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+import { onDisk, openApp, press, setAppState } from './support/phone';
 
 test('a buyer searches Availability, adds from a card and orders, with the token in the keychain only', async () => {
   await openApp('buyer');

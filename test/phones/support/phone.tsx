@@ -1,7 +1,8 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
-import { act, configure, render } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import type { Role } from '@tidecall/domain/schemas/accounts';
 import Constants from 'expo-constants';
 import { ExpoRoot } from 'expo-router';
@@ -32,6 +33,15 @@ export async function openApp(role: Role, location = '/'): Promise<void> {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const routes = getMockContext(join(__dirname, '../../../mobile/app'));
   render(<ExpoRoot context={routes} location={location} />);
+}
+
+export async function press(role: string, name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Everything that the app keeps outside the keychain. */
+export async function onDisk(): Promise<string> {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
 export function setAppState(state: 'active' | 'background'): Promise<void> {

@@ -2,8 +2,10 @@
 import { SAMPLE_ROLES } from '../../../dev/page/sample-roles';
 import { stockMarket } from '../../../dev/sample/stock-market';
 import type { Mail } from '../../../server/adapters/mail';
+import { createContext } from '../../../server/context';
 import { createServer } from '../../../server/create-server';
 import { openDatabase } from '../../../server/database/open-database';
+import { closeDueListings } from '../../../server/modules/listings/close-due-listings';
 import { createClient } from '../../support/client';
 import { createOutlet, START, testSettings } from '../../support/parts';
 
@@ -14,14 +16,9 @@ const db = await openDatabase(settings.databaseUrl);
 await stockMarket(db, settings, clock.now());
 
 const mail = createOutlet<Mail>();
-const app = await createServer(settings, {
-  db,
-  clock,
-  mail,
-  sms: null,
-  processor: null,
-  webRoot: null,
-});
+const parts = { db, clock, mail, sms: null, processor: null, webRoot: null };
+const app = await createServer(settings, parts);
+await closeDueListings(createContext(settings, parts));
 const anyone = createClient(app);
 const tokens = {};
 for (const { role, person } of SAMPLE_ROLES) {
