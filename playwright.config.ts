@@ -18,6 +18,8 @@ export default defineConfig({
     hasTouch: true,
     // Often a day ahead of Vancouver, so that a date taken from the device's zone shows up wrong.
     timezoneId: 'Asia/Tokyo',
+    // Each window would fetch the whole app a second time. The worker has a test of its own.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findBrowser(),

@@ -22,11 +22,25 @@ const YELLOW = '#FFED32';
 const ADAPTIVE_SHARE = 0.46;
 
 const ICONS: readonly Icon[] = [
-  { file: 'icon.png', size: 1024, share: 0.68, accent: YELLOW, tile: { radius: 0 } },
-  { file: 'adaptive-icon.png', size: 1024, share: ADAPTIVE_SHARE, accent: YELLOW },
-  { file: 'adaptive-icon-monochrome.png', size: 1024, share: ADAPTIVE_SHARE, accent: WHITE },
-  { file: 'splash-icon.png', size: 1024, share: 0.72, accent: WHITE },
-  { file: 'favicon.png', size: 96, share: 0.78, accent: YELLOW, tile: { radius: 20 } },
+  { file: 'assets/images/icon.png', size: 1024, share: 0.68, accent: YELLOW, tile: { radius: 0 } },
+  { file: 'assets/images/adaptive-icon.png', size: 1024, share: ADAPTIVE_SHARE, accent: YELLOW },
+  {
+    file: 'assets/images/adaptive-icon-monochrome.png',
+    size: 1024,
+    share: ADAPTIVE_SHARE,
+    accent: WHITE,
+  },
+  { file: 'assets/images/splash-icon.png', size: 1024, share: 0.72, accent: WHITE },
+  {
+    file: 'assets/images/favicon.png',
+    size: 96,
+    share: 0.78,
+    accent: YELLOW,
+    tile: { radius: 20 },
+  },
+  { file: 'public/icons/192.png', size: 192, share: 0.68, accent: YELLOW, tile: { radius: 42 } },
+  { file: 'public/icons/512.png', size: 512, share: 0.68, accent: YELLOW, tile: { radius: 112 } },
+  { file: 'public/icons/maskable.png', size: 512, share: 0.6, accent: YELLOW, tile: { radius: 0 } },
 ];
 
 function pathMarkup({
@@ -58,7 +72,7 @@ try {
     await page.setViewportSize({ width: icon.size, height: icon.size });
     await page.setContent(`<body style="margin: 0">${iconMarkup(icon)}</body>`);
     await page.screenshot({
-      path: fromRoot('mobile/assets/images', icon.file),
+      path: fromRoot('mobile', icon.file),
       omitBackground: true,
     });
     console.log(`Drew ${icon.file}`);

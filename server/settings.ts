@@ -44,6 +44,7 @@ export const variables = z.object({
   PAYMENT_URL: webAddress.optional(),
   PAYMENT_API_KEY: text.optional(),
   PAYMENT_WEBHOOK_KEY: text.optional(),
+  SENTRY_DSN: webAddress.regex(/\/\/\w+@.+\/\d+$/, 'must be the DSN that Sentry gives').optional(),
   RATE_LIMIT: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(600),
   SIGN_IN_RATE_LIMIT: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(20),
   TRUST_PROXY: text
@@ -91,6 +92,7 @@ const settings = consistent.transform((env) => ({
     env.PAYMENT_URL && env.PAYMENT_API_KEY && env.PAYMENT_WEBHOOK_KEY
       ? { url: env.PAYMENT_URL, apiKey: env.PAYMENT_API_KEY, webhookKey: env.PAYMENT_WEBHOOK_KEY }
       : null,
+  sentryDsn: env.SENTRY_DSN ?? null,
   rateLimit: env.RATE_LIMIT,
   signInRateLimit: env.SIGN_IN_RATE_LIMIT,
   trustedProxies: env.TRUST_PROXY ?? null,

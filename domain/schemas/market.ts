@@ -11,5 +11,7 @@ export const marketSchema = z.object({
   gstPercent: z.number(),
   /** Without a card processor, invoices are paid to the seller directly. */
   takesCards: z.boolean(),
+  /** Where the app sends its crash reports, if anywhere. */
+  sentryDsn: z.string().nullable(),
 });
 export type Market = z.output<typeof marketSchema>;

@@ -6,7 +6,7 @@ const places = new WeakMap<Element, number>();
 function takePlace(cell: unknown, place: number): void {
   if (!(cell instanceof HTMLElement) || !cell.parentElement) return;
   places.set(cell, place);
-  const cells = [...cell.parentElement.children];
+  const cells = Array.from(cell.parentElement.children);
   const next = cells.find((other) => (places.get(other) ?? 0) > place) ?? null;
   const between = cells.slice(cells.indexOf(cell) + 1).find((other) => places.has(other)) ?? null;
   if (between === next) return;

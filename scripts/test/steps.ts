@@ -34,7 +34,9 @@ function exportForPhones({ folder }: Scratch): Promise<void> {
   // Hermes ships no compiler for Arm on Linux or Windows.
   const bytecode = process.arch === 'x64' ? [] : ['--no-bytecode'];
   const platforms = ['--platform', 'ios', '--platform', 'android'];
-  return runExpo(['export', ...platforms, ...bytecode, '--output-dir', folder]);
+  return runExpo(['export', ...platforms, ...bytecode, '--output-dir', folder], {
+    TIDECALL_API_URL: 'https://tidecall.example',
+  });
 }
 
 function runJest({ report }: Scratch): Promise<void> {

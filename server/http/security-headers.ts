@@ -18,6 +18,7 @@ export function securityHeaders(settings: Settings): Hook {
       directives: {
         defaultSrc: ["'self'"],
         scriptSrc: ["'self'"],
+        connectSrc: ["'self'", ...(settings.sentryDsn ? [new URL(settings.sentryDsn).origin] : [])],
         // react-native-web writes its styles at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],

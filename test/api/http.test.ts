@@ -13,6 +13,7 @@ test("health and the seller's details need no session", async () => {
     seller: { name: 'Example Seafood Ltd.', address: null, phone: '604-555-0100', email: null },
     gstPercent: 5,
     takesCards: false,
+    sentryDsn: null,
   });
 });
 

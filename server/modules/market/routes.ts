@@ -19,6 +19,7 @@ export function marketRoutes(api: Api, context: Context): void {
       seller: settings.seller,
       gstPercent: settings.gstPercent,
       takesCards: Boolean(processor),
+      sentryDsn: settings.sentryDsn,
     }),
   });
 }

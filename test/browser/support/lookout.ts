@@ -7,6 +7,8 @@ export interface Lookout {
   allowRefusal: (status: number, path: string | RegExp) => void;
   /** Calls that cannot connect are no fault once the test has stopped the server. */
   allowOutage: () => void;
+  /** Declares an error that the test causes on purpose, by some of its text. */
+  allowError: (text: string) => void;
   faults: () => string[];
 }
 
@@ -15,6 +17,7 @@ type Excuse = (message: ConsoleMessage) => boolean;
 export function createLookout(): Lookout {
   const faults: string[] = [];
   const errors: ConsoleMessage[] = [];
+  const caused: string[] = [];
   // Only `context.setOffline` can cause this on loopback.
   const excuses: Excuse[] = [(message) => message.text().includes('ERR_INTERNET_DISCONNECTED')];
 
@@ -36,12 +39,14 @@ export function createLookout(): Lookout {
     allowOutage() {
       excuses.push((message) => message.text().startsWith('Failed to load resource: net::'));
     },
-    faults: () => [
-      ...faults,
-      ...errors
-        .filter((message) => !excuses.some((excuse) => excuse(message)))
-        .map((message) => `Console error: ${message.text()} (${message.location().url})`),
-    ],
+    allowError: (text) => void caused.push(text),
+    faults: () =>
+      [
+        ...faults,
+        ...errors
+          .filter((message) => !excuses.some((excuse) => excuse(message)))
+          .map((message) => `Console error: ${message.text()} (${message.location().url})`),
+      ].filter((fault) => !caused.some((text) => fault.includes(text))),
   };
 }
 

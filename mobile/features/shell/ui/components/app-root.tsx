@@ -7,10 +7,13 @@ import { SheetHost } from '@/components/sheet-frame';
 import { ToastHost } from '@/components/toast-host';
 import { SchemeProvider } from '@/features/settings/ui/components/scheme-provider';
 import { loadFonts } from '@/services/fonts';
+import { watchReleases } from '@/services/releases';
 import { enableSpaceKey } from '@/services/space-key';
 import { followDevice } from '@/store/device-events';
 import { restore } from '@/store/restore';
 import { store } from '@/store/store';
+import { TABS } from '../../destinations';
+import { CrashGuard } from './crash-guard';
 import { PageStack } from './page-stack';
 import { SessionGate } from './session-gate';
 
@@ -25,6 +28,8 @@ export function AppRoot(): ReactNode {
       SplashScreen.hide();
     });
     enableSpaceKey();
+    // Every form is a screen or a sheet over the tabs, so a reload at a tab loses nothing typed.
+    watchReleases(TABS.map(({ href }) => href));
     return followDevice();
   }, []);
 
@@ -35,7 +40,9 @@ export function AppRoot(): ReactNode {
         <SheetHost>
           <SafeAreaView edges={['left', 'right']} style={styles.app}>
             <SessionGate>
-              <PageStack />
+              <CrashGuard>
+                <PageStack />
+              </CrashGuard>
             </SessionGate>
           </SafeAreaView>
         </SheetHost>

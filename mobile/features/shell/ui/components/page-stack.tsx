@@ -8,6 +8,7 @@ import { useWidthOf } from '@/hooks/use-width';
 import { useStored } from '@/store/hooks';
 import { PAGES, tabsOf } from '../../destinations';
 import { useWantedPage } from '../../hooks/use-wanted-page';
+import { guardScreen } from './crash-guard';
 import { TabLinks } from './tab-links';
 
 const OPTIONS = {
@@ -29,7 +30,7 @@ export function PageStack(): ReactNode {
       {tabs.length > 0 && <NewsWatcher key={userId} />}
       {hasRail && <TabLinks rail tabs={tabs} />}
       <View style={[styles.pages, hasRail && styles.besideRail, isNewcomer && styles.narrow]}>
-        <Stack screenOptions={OPTIONS}>
+        <Stack screenOptions={OPTIONS} screenLayout={guardScreen}>
           <Stack.Screen name="index" />
           {Object.entries(PAGES).map(([route, stages]) => (
             <Stack.Protected key={route} guard={stages.includes(stage)}>

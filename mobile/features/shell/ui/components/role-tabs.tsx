@@ -4,6 +4,7 @@ import { selectStage } from '@/features/session/session-slice';
 import { useWidthOf } from '@/hooks/use-width';
 import { useStored } from '@/store/hooks';
 import { TABS, tabsOf } from '../../destinations';
+import { guardScreen } from './crash-guard';
 import { TabLinks } from './tab-links';
 
 export function RoleTabs(): ReactNode {
@@ -13,6 +14,7 @@ export function RoleTabs(): ReactNode {
     <Tabs
       backBehavior="history"
       screenOptions={{ headerShown: false }}
+      screenLayout={guardScreen}
       tabBar={() => !hasRail && <TabLinks tabs={tabs} />}
     >
       {TABS.map((tab) => (

@@ -5,6 +5,7 @@ import { useMarketQuery, useMeQuery } from '@/features/session/session-api';
 import { selectHasToken, selectUser } from '@/features/session/session-slice';
 import { POLLING } from '@/hooks/use-fresh';
 import { useStored } from '@/store/hooks';
+import { useCrashReports } from '../../hooks/use-crash-reports';
 
 /** Keeps up with who is signed in, and holds the screens back until that is known. */
 export function SessionGate({ children }: { children: ReactNode }): ReactNode {
@@ -12,7 +13,8 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
   const known = useStored(selectUser) !== null;
   const me = useMeQuery(undefined, { ...POLLING, skip });
   // Fetched now, so that the cart can work out its tax offline.
-  useMarketQuery(undefined, { skip });
+  const market = useMarketQuery().data;
+  useCrashReports(market?.sentryDsn);
 
   if (skip || known) return children;
   return (
