@@ -54,6 +54,7 @@ export const newListingSchema = z.object({
   region: nameField('Enter the region.'),
   harvestDay: dayField,
   status: z.enum(['draft', 'published'], 'The status must be draft or published.'),
+  /** By default, 48 hours before the harvest day begins. */
   cutoffAt: instantField.nullish(),
   notes: noteField.optional(),
 });

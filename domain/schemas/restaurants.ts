@@ -32,6 +32,7 @@ const restaurantFields = z.object({
   name: nameField("Enter the restaurant's name."),
   address: nameField('Enter the street address.'),
   postalCode: readField(readPostalCode, 'Enter a postal code, like V6B 1A1.'),
+  /** `vancouver` or `whistler`. The postal code must be in it. */
   area: readField((text) => AREAS.find((area) => area === text.trim().toLowerCase()), OUTSIDE_AREA),
   deliveryWindow: z.enum(DELIVERY_WINDOWS, 'Choose morning, midday or afternoon.'),
   billingEmail: emailField,

@@ -46,7 +46,11 @@ export function invoiceRoutes(api: Api, context: Context): void {
 
   api.get('/invoices/:id/pdf', {
     config: { access: ['buyer', 'operator'] },
-    schema: { summary: 'Download an invoice, or its receipt once paid', params: idParams },
+    schema: {
+      summary: 'Download an invoice, or its receipt once paid',
+      description: 'Answers with the PDF.',
+      params: idParams,
+    },
     async handler({ user, params }, reply) {
       const invoice = await readInvoice(context, user, params.id);
       return sendPdf(reply, await printInvoice(context, invoice));

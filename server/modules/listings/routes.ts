@@ -31,7 +31,9 @@ export function listingRoutes(api: Api, context: Context): void {
     config: { access: ['buyer', 'operator'] },
     schema: {
       summary: "List a week's listings. Answers 304 to a matching If-None-Match",
-      querystring: z.object({ week: dayField.optional() }),
+      querystring: z.object({
+        week: dayField.optional().describe('Any of its days. By default, today.'),
+      }),
       response: { 200: weekSchema },
     },
     async handler({ user, query }, reply) {

@@ -6,7 +6,6 @@ import type { Api } from '../../http/api';
 import { copyLastWeek } from './copy-last-week';
 import { publishDrafts } from './publish-drafts';
 
-/** A week is named by any of its days. */
 const weekParams = z.object({ week: dayField });
 
 export function weekRoutes(api: Api, context: Context): void {
@@ -14,6 +13,7 @@ export function weekRoutes(api: Api, context: Context): void {
     config: { access: ['operator'] },
     schema: {
       summary: 'Copy the week before into this one, as drafts',
+      description: 'A week is named by any of its days.',
       params: weekParams,
       response: { 200: weekCopySchema },
     },

@@ -39,6 +39,7 @@ export function lotRoutes(api: Api, context: Context): void {
     config: { access: 'signed-in' },
     schema: {
       summary: "Download a lot's traceability card",
+      description: 'Answers with the PDF.',
       params: idParams,
       querystring: restaurantFilterSchema,
     },

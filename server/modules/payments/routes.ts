@@ -60,7 +60,11 @@ export function paymentRoutes(api: Api, context: Context): void {
 
   api.get('/payments/:id/return', {
     config: { access: 'anyone' },
-    schema: { summary: 'Go back from the card page to the invoice', params: idParams },
+    schema: {
+      summary: 'Go back from the card page to the invoice',
+      description: 'Answers 303.',
+      params: idParams,
+    },
     handler: async ({ params }, reply) =>
       reply.redirect(await findWayBack(context, params.id), 303),
   });
@@ -73,7 +77,11 @@ export function paymentRoutes(api: Api, context: Context): void {
     );
     raw.post('/payments/webhook', {
       config: { access: 'anyone' },
-      schema: { summary: "Take the card processor's signed event", response: { 200: doneSchema } },
+      schema: {
+        summary: "Take the card processor's signed event",
+        description: 'X-Webhook-Signature-512 is the hex HMAC-SHA512 of the body.',
+        response: { 200: doneSchema },
+      },
       handler: ({ body, headers }) =>
         hearWebhook(context, Buffer.isBuffer(body) ? body : Buffer.alloc(0), headers).then(done),
     });
