@@ -3,6 +3,7 @@ import type { Reducer } from '@reduxjs/toolkit';
 import { DAY } from '@tidecall/domain/calendar';
 import { createTransform, persistReducer, type PersistConfig } from 'redux-persist';
 import type { PersistPartial } from 'redux-persist/es/persistReducer';
+import { answerStorage } from './answer-storage';
 import { api } from './api';
 
 /** Keeps a slice across restarts under a key of its own, so one that is lost takes no other along. */
@@ -39,7 +40,10 @@ function lastGoodAnswers(answers: Answers): object {
   );
 }
 
+const AS_OBJECTS = { storage: answerStorage, serialize: false, deserialize: false };
+
 export const offlineCache = keptOnDevice('cache', api.reducer, {
+  ...AS_OBJECTS,
   version: CACHE_VERSION,
   migrate: async (state) => (state?._persist.version === CACHE_VERSION ? state : undefined),
   whitelist: ['queries', 'provided'],

@@ -49,5 +49,11 @@ export async function wake(page: Page): Promise<void> {
 
 /** Waits until the offline cache on disk holds this text. */
 export async function cached(page: Page, text: string): Promise<void> {
-  await page.waitForFunction((wanted) => localStorage['tidecall.cache']?.includes(wanted), text);
+  await page.waitForFunction(
+    (wanted) =>
+      Object.entries(localStorage).some(
+        ([key, value]) => key.startsWith('tidecall.cache.') && value.includes(wanted),
+      ),
+    text,
+  );
 }

@@ -1,7 +1,7 @@
 import type { Listing, Week } from '@tidecall/domain/schemas/listings';
 import { countOf } from '@tidecall/domain/words';
 import { router } from 'expo-router';
-import { memo, useDeferredValue, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { memo, useDeferredValue, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { List, type ListRef } from '@/components/list';
@@ -62,7 +62,10 @@ const Cards = memo(function Cards({
   const paddingBottom = useBottomInset();
   const today = useToday();
   const now = useLastCutoff(week.items);
-  const sorted = sortListings(week.items, filters.sort, now);
+  const { items } = week;
+  const { sort } = filters;
+  // By hand, since the compiler would sort again whenever it matches again.
+  const sorted = useMemo(() => sortListings(items, sort, now), [items, sort, now]);
   const favourites = useStored(selectFavourites);
   const matches = matchListings(sorted, filters, favourites, now);
 
