@@ -15,6 +15,14 @@ export function postponeBar(
   return vetted ? undefined : 'This harvester is no longer vetted, so cannot take a new day.';
 }
 
+export function withdrawBar(
+  { status }: Pick<Listing, 'status'>,
+  harvested: boolean,
+): string | undefined {
+  if (status === 'withdrawn') return 'This listing is already withdrawn.';
+  return harvested ? 'A listing with a catch or a delivery cannot be withdrawn.' : undefined;
+}
+
 export function earliestPostponedDay({ harvestDay }: Pick<Listing, 'harvestDay'>, today: Day): Day {
   return harvestDay < today ? today : addDays(harvestDay, 1);
 }

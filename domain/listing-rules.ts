@@ -87,6 +87,17 @@ export function publishFault(
   return undefined;
 }
 
+/** The first thing that stops these terms from being saved, on a new listing or a stored one. */
+export function saveFault(
+  terms: ListingTerms,
+  { stored, vetted, now }: { stored?: Listing; vetted: boolean; now: number },
+): TermFault | undefined {
+  const fault = (stored && changeFault(stored, terms, now)) ?? termsFault(terms);
+  const awaitsAggregation = stored?.status === 'published' && isClosed(stored, now);
+  if (fault || terms.status !== 'published' || awaitsAggregation) return fault;
+  return publishFault(terms, vetted, now);
+}
+
 /** A cutoff follows the harvest day until an operator sets another. */
 export function cutoffOnMove(
   listing: Pick<Listing, 'cutoffAt' | 'harvestDay'>,

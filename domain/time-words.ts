@@ -60,8 +60,8 @@ export function formatMoment(instant: number, today: Day): string {
   return day === today ? formatTime(instant) : `${formatTime(instant)} on ${formatDay(day)}`;
 }
 
-// "Thu 12:00 am" makes people think that they have all of Thursday.
-function lastMoment(cutoff: number): number {
+/** A cutoff as it is told. "Thu 12:00 am" makes people think that they have all of Thursday. */
+export function lastMoment(cutoff: number): number {
   return cutoff === startOfDay(dayOf(cutoff)) ? cutoff - MINUTE : cutoff;
 }
 

@@ -19,12 +19,18 @@ export function userOf({ db }: Context, { email }: SamplePerson): Promise<User> 
     .executeTakeFirstOrThrow(() => notFound('account'));
 }
 
+/** Of the harvester that the ledger holds under this key. */
+export async function harvesterIdOf(context: Context, key: string): Promise<string> {
+  const id = await recall(context, key);
+  if (!id) throw notFound('harvester');
+  return id;
+}
+
 export async function publish(
   context: Context,
   { harvester, product, harvestDay, cutoff }: Omit<DatedOffer, 'slot'>,
 ): Promise<Listing> {
-  const harvesterId = await recall(context, harvester.email);
-  if (!harvesterId) throw notFound('harvester');
+  const harvesterId = await harvesterIdOf(context, harvester.email);
   const cutoffAt = toInstant(cutoff);
   return addListing(context, {
     ...product,

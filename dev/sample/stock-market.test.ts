@@ -8,10 +8,13 @@ import { CATEGORIES, findSpecies } from '@tidecall/domain/species';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { openDatabase } from '../../server/database/open-database';
 import type { Database } from '../../server/database/tables';
+import { readAggregation } from '../../server/modules/aggregation/read-aggregation';
+import { readDesk } from '../../server/modules/desk/read-desk';
 import { listRequests } from '../../server/modules/harvest/list-requests';
 import { changeHarvester } from '../../server/modules/harvesters/change-harvester';
 import { changeListing } from '../../server/modules/listings/change-listing';
 import { closeDueListings } from '../../server/modules/listings/close-due-listings';
+import { publishDrafts } from '../../server/modules/listings/publish-drafts';
 import { getListing } from '../../server/modules/listings/queries';
 import { readWeek } from '../../server/modules/listings/read-week';
 import { withdrawListing } from '../../server/modules/listings/withdraw-listing';
@@ -19,6 +22,7 @@ import { listOrders } from '../../server/modules/orders/list-orders';
 import { readDevSettings } from '../dev-settings';
 import { serverSettings } from '../server-settings';
 import { order, publish, userOf } from './actions';
+import { PRODUCTS } from './data/desk-work';
 import { BUYERS, HARVESTERS } from './data/people';
 import { scheduleOffers } from './schedule';
 import { stockMarket } from './stock-market';
@@ -37,6 +41,8 @@ afterEach(() => db.destroy());
 
 const at = (instant: number) => createTimeline(db, settings, instant).at(instant);
 const nameOf = ({ species, form }: Listing) => `${species}, ${form}`;
+const isDeskWork = ({ species }: Listing) =>
+  Object.values(PRODUCTS).some((product) => product.species === species);
 
 async function start(now: number) {
   await stockMarket(db, settings, now);
@@ -44,11 +50,15 @@ async function start(now: number) {
   const monday = weekOf(dayOf(now));
   // Those that have been caught are the van's, and no longer offers.
   const lots = await db.selectFrom('lots').select('listingId').execute();
-  const thisWeek = (await readWeek(at(now), 'operator', monday)).items.filter(
+  const first = (await readWeek(at(now), 'operator', monday)).items.filter(
     ({ id }) => !lots.some(({ listingId }) => listingId === id),
   );
-  const nextWeek = (await readWeek(at(now), 'operator', addDays(monday, 7))).items;
-  return { thisWeek, nextWeek };
+  const second = (await readWeek(at(now), 'operator', addDays(monday, 7))).items;
+  return {
+    thisWeek: first.filter((listing) => !isDeskWork(listing)),
+    nextWeek: second.filter((listing) => !isDeskWork(listing)),
+    deskWork: [...first, ...second].filter(isDeskWork),
+  };
 }
 
 function only(listings: Listing[], species: string): Listing {
@@ -122,6 +132,22 @@ test.each([MONDAY, TUESDAY, MONDAY + 7 * DAY - HOUR])(
     );
   },
 );
+
+test('the operator has a role request, a failed request and two drafts, however often it starts', async () => {
+  await start(TUESDAY);
+  const context = at(TUESDAY + HOUR);
+  const { deskWork } = await start(TUESDAY + HOUR);
+  expect(deskWork.map(({ status }) => status)).toEqual(['closed', 'draft', 'draft']);
+  expect(await readDesk(context)).toMatchObject({ roleRequestCount: 1, firstStep: null });
+  expect((await readAggregation(context)).needs[0]).toMatchObject({
+    need: 'no_contact',
+    reachable: false,
+  });
+  expect(await publishDrafts(context, '2027-01-11')).toMatchObject({
+    publishedCount: 1,
+    held: [{ field: 'harvesterId' }],
+  });
+});
 
 test('a restart a few minutes later changes nothing', async () => {
   const first = await start(TUESDAY);

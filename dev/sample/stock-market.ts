@@ -2,6 +2,7 @@ import type { Database } from '../../server/database/tables';
 import type { Settings } from '../../server/settings';
 import { gatherPeople } from './gather-people';
 import { openLedger } from './ledger';
+import { pileTheDesk } from './pile-the-desk';
 import { readOldNews } from './read-old-news';
 import { replayHarvests } from './replay-harvests';
 import { runTheVan } from './run-the-van';
@@ -14,6 +15,7 @@ const CHAPTERS: ((timeline: Timeline) => Promise<void>)[] = [
   runTheVan,
   replayHarvests,
   stockWeeks,
+  pileTheDesk,
   readOldNews,
 ];
 

@@ -22,7 +22,13 @@ export const aggregationSchema = z.object({
   needCount: z.int(),
   /** Failures first, then silence, then missing catches; each by harvest day. */
   needs: z.array(
-    z.object({ need: z.enum(NEEDS), reason: z.string(), request: harvestRequestSchema }),
+    z.object({
+      need: z.enum(NEEDS),
+      reason: z.string(),
+      request: harvestRequestSchema,
+      /** Sending it now would reach its harvester. */
+      reachable: z.boolean(),
+    }),
   ),
 });
 export type Aggregation = z.output<typeof aggregationSchema>;

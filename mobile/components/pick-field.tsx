@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type View } from 'react-native';
 import { RADIUS } from '@/constants/theme';
 import { Button } from './button';
@@ -9,6 +9,7 @@ import { Touch } from './touch';
 import { ValueWell } from './value-well';
 
 interface Props extends Omit<PickSheetProps, 'footer' | 'onClose'> {
+  ref?: Ref<Pick<View, 'focus'>>;
   /** The name of what is picked. */
   shown: string;
   hint?: string;
@@ -18,10 +19,11 @@ interface Props extends Omit<PickSheetProps, 'footer' | 'onClose'> {
 }
 
 /** A field that is filled from a sheet of options. */
-export function PickField({ shown, hint, error, adding, onPick, ...sheet }: Props): ReactNode {
+export function PickField({ ref, shown, hint, error, adding, onPick, ...sheet }: Props): ReactNode {
   const opener = useRef<View>(null);
   const [state, setState] = useState<'open' | 'closed'>();
   const close = (): void => setState('closed');
+  useImperativeHandle(ref, () => ({ focus: () => opener.current?.focus() }));
   // A dialog whose search box took the focus does not know where to give it back.
   useEffect(() => {
     if (state === 'closed') opener.current?.focus();

@@ -19,6 +19,8 @@ export interface TypedFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   onBlur?: () => void;
+  /** Enter, where the value is typed. */
+  onSubmitEditing?: () => void;
   hint?: string;
   error?: string;
 }

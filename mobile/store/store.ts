@@ -48,4 +48,11 @@ effects.startListening({
   },
 });
 
+// What an operator or a harvester could read must not stay on the device once the role has gone.
+effects.startListening.withTypes<AppState>()({
+  predicate: (_, { session: now }, { session: before }) =>
+    now.user?.role === 'buyer' && before.user !== null && before.user.role !== 'buyer',
+  effect: (_, { dispatch }) => void dispatch(api.util.resetApiState()),
+});
+
 export type AppState = ReturnType<typeof store.getState>;

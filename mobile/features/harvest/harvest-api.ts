@@ -55,6 +55,7 @@ export const {
   useLotsInfiniteQuery,
   useLotQuery,
   useAnswerRequestMutation,
+  useResendRequestMutation,
   useRecordCatchMutation,
   useCorrectLotMutation,
 } = reads.injectEndpoints({
@@ -70,6 +71,10 @@ export const {
         const answer = await queryFulfilled.catch(() => undefined);
         if (answer) dispatch(showInPlace(answer.data));
       },
+    }),
+    resendRequest: build.mutation<HarvestRequest, string>({
+      query: (id) => ({ url: recordUrl('/harvest-requests', id, 'resend'), method: 'POST' }),
+      invalidatesTags: ['Request'],
     }),
     recordCatch: build.mutation<Lot, NewLot>({
       query: (data) => ({ url: '/lots', method: 'POST', data }),

@@ -8,7 +8,7 @@ export type Stage = 'visitor' | 'unnamed' | 'waiting' | 'setup' | Role;
 function stageOf(user: User | null): Stage {
   if (!user) return 'visitor';
   if (user.role !== 'buyer' || user.restaurantId) return user.role;
-  if (user.requestedRole) return 'waiting';
+  if (user.requestedRole || user.declinedRole) return 'waiting';
   return user.displayName ? 'setup' : 'unnamed';
 }
 

@@ -29,6 +29,20 @@ export const TABS: readonly Tab[] = [
   { route: '(buyer)/cart', href: '/cart', name: 'Cart', icon: 'basket', roles: ['buyer'] },
   { route: '(buyer)/orders', href: '/orders', name: 'Orders', icon: 'cube', roles: ['buyer'] },
   {
+    route: '(operator)/listings',
+    href: '/listings',
+    name: 'Listings',
+    icon: 'pricetags',
+    roles: ['operator'],
+  },
+  {
+    route: '(operator)/aggregation',
+    href: '/aggregation',
+    name: 'Aggregation',
+    icon: 'git-merge',
+    roles: ['operator'],
+  },
+  {
     route: '(harvester)/requests',
     href: '/requests',
     name: 'Requests',
@@ -42,7 +56,14 @@ export const TABS: readonly Tab[] = [
     icon: 'fish',
     roles: ['harvester'],
   },
-  { route: 'settings', href: '/settings', name: 'Settings', icon: 'settings', roles: MEMBERS },
+  {
+    route: 'settings',
+    href: '/settings',
+    name: 'Settings',
+    icon: 'settings',
+    roles: ['buyer', 'harvester'],
+  },
+  { route: '(operator)/more', href: '/more', name: 'More', icon: 'grid', roles: ['operator'] },
 ];
 
 /** Who may open each other file under `app`. Anyone else is sent home. */
@@ -52,7 +73,7 @@ export const PAGES: Record<string, readonly Stage[]> = {
   '(newcomer)/welcome': NEWCOMERS,
   '(newcomer)/waiting': ['waiting'],
   '(newcomer)/setup': ['setup'],
-  account: NEWCOMERS,
+  account: [...NEWCOMERS, 'operator'],
 
   '(buyer)/listing/[id]': ['buyer'],
   '(buyer)/restaurant': ['buyer'],
@@ -63,6 +84,18 @@ export const PAGES: Record<string, readonly Stage[]> = {
   'catch/[id]/index': ['harvester', 'operator'],
   'catch/[id]/correct': ['harvester', 'operator'],
   inbox: MEMBERS,
+
+  '(operator)/listings/new': ['operator'],
+  '(operator)/listings/[id]/index': ['operator'],
+  '(operator)/listings/[id]/edit': ['operator'],
+  '(operator)/listings/[id]/again': ['operator'],
+  '(operator)/harvesters/index': ['operator'],
+  '(operator)/harvesters/new': ['operator'],
+  '(operator)/harvesters/[id]': ['operator'],
+  '(operator)/people/index': ['operator'],
+  '(operator)/people/[id]/harvester': ['operator'],
+  '(operator)/restaurants/index': ['operator'],
+  '(operator)/restaurants/[id]': ['operator'],
 };
 
 export function tabsOf(stage: Stage): Tab[] {

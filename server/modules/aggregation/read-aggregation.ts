@@ -4,6 +4,7 @@ import { OVERVIEW_CAP, type Aggregation } from '@tidecall/domain/schemas/aggrega
 import type { Context } from '../../context';
 import { isOpen } from '../harvest/list-requests';
 import { findRequestsOf } from '../harvest/queries';
+import { findRecipients } from '../notices/audience';
 import { findNeeds } from './find-needs';
 import { readNextCutoff } from './read-next-cutoff';
 
@@ -19,18 +20,31 @@ async function countRequests({ db, clock }: Context): Promise<Aggregation['count
   return { sent: requests.length, waiting, failed, answered: requests.length - waiting - failed };
 }
 
+async function findReachable(context: Context, harvesterIds: string[]): Promise<Set<string>> {
+  const reachable = new Set<string>();
+  for (const harvesterId of new Set(harvesterIds)) {
+    const { contacts } = await findRecipients(context, { harvesterId });
+    if (contacts.length > 0) reachable.add(harvesterId);
+  }
+  return reachable;
+}
+
 export async function readAggregation(context: Context): Promise<Aggregation> {
   const needs = await findNeeds(context);
   const shown = needs.slice(0, OVERVIEW_CAP);
   const listingIds = shown.map(({ listingId }) => listingId);
   const requests = await findRequestsOf(context, listingIds);
+  const harvesterIds = [...requests.values()].map(({ harvesterId }) => harvesterId);
+  const inReach = await findReachable(context, harvesterIds);
   return {
     nextCutoff: await readNextCutoff(context),
     counts: await countRequests(context),
     needCount: needs.length,
     needs: shown.flatMap(({ listingId, need }) => {
       const request = requests.get(listingId);
-      return request ? [{ need, reason: NEED_REASONS[need], request }] : [];
+      if (!request) return [];
+      const reachable = inReach.has(request.harvesterId);
+      return [{ need, reason: NEED_REASONS[need], request, reachable }];
     }),
   };
 }

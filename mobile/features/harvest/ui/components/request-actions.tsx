@@ -1,4 +1,4 @@
-import { answerBar, catchBar } from '@tidecall/domain/harvest-rules';
+import { answerBar, catchBar, resendRequestBar } from '@tidecall/domain/harvest-rules';
 import { formatQty } from '@tidecall/domain/quantity';
 import type { HarvestRequest } from '@tidecall/domain/schemas/harvest';
 import { router } from 'expo-router';
@@ -11,6 +11,7 @@ import { useToday } from '@/hooks/use-clock';
 import { useAnswer } from '../../hooks/use-answer';
 import { useRole } from '../../hooks/use-role';
 import { DeckButton } from './deck-button';
+import { ResendButton } from './resend-button';
 
 export interface RequestProps {
   request: HarvestRequest;
@@ -32,6 +33,11 @@ function FirstAnswer({ request, onAnswer }: RequestProps): ReactNode {
           onPress={() => send(request.totalQty)}
         />
       </Row>
+      {!resendRequestBar(request) && (
+        <Row>
+          <ResendButton request={request} kind="secondary" />
+        </Row>
+      )}
       <FieldNote error={failure} />
     </>
   );

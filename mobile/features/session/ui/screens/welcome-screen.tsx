@@ -31,7 +31,8 @@ export function WelcomeScreen(): ReactNode {
     showAtField(form, (await requestRole(request)).error),
   );
 
-  if (answered && user?.displayName && answered.requestedRole === user.requestedRole)
+  const settled = user?.displayName && !user.declinedRole;
+  if (answered && settled && answered.requestedRole === user.requestedRole)
     return <Redirect href="/" />;
 
   return (

@@ -14,7 +14,8 @@ import { SPACE } from '@/constants/theme';
 import { NotificationsSlab } from '@/features/notices/ui/components/notifications-slab';
 import { useOwnRestaurant } from '@/features/restaurant/hooks/use-own-restaurant';
 import { useMeQuery } from '@/features/session/session-api';
-import { selectUser } from '@/features/session/session-slice';
+import { selectStage, selectUser } from '@/features/session/session-slice';
+import { opensFor } from '@/features/shell/destinations';
 import { useStored, useStoreDispatch } from '@/store/hooks';
 import { appearanceChosen, selectAppearance } from '../../appearance-slice';
 import { LeaveSlab } from '../components/leave-slab';
@@ -32,6 +33,7 @@ const GRANTED_ROLES = { harvester: 'Harvester', operator: 'Operator' };
 export function SettingsScreen({ back }: { back?: boolean }): ReactNode {
   const dispatch = useStoreDispatch();
   const user = useStored(selectUser);
+  const hasInbox = opensFor('/inbox', useStored(selectStage));
   const appearance = useStored(selectAppearance);
   const restaurant = useOwnRestaurant().currentData;
   const { fulfilledTimeStamp } = useMeQuery();
@@ -72,7 +74,7 @@ export function SettingsScreen({ back }: { back?: boolean }): ReactNode {
             />
           )}
         </Slab>
-        {!back && <NotificationsSlab />}
+        {hasInbox && <NotificationsSlab />}
         <Slab>
           <Heading>Appearance</Heading>
           <Segments

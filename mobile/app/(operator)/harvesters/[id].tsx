@@ -1,0 +1,1 @@
+export { HarvesterScreen as default } from '@/features/harvesters/ui/screens/harvester-screen';

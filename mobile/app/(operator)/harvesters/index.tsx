@@ -1,0 +1,1 @@
+export { HarvestersScreen as default } from '@/features/harvesters/ui/screens/harvesters-screen';

@@ -1,0 +1,1 @@
+export { NewHarvesterScreen as default } from '@/features/harvesters/ui/screens/new-harvester-screen';

@@ -1,0 +1,1 @@
+export { ListAgainScreen as default } from '@/features/listings/ui/screens/form-screens';

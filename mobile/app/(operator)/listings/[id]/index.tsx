@@ -1,0 +1,1 @@
+export { ManageListingScreen as default } from '@/features/listings/ui/screens/manage-listing-screen';

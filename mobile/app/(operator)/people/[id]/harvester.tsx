@@ -1,0 +1,1 @@
+export { GrantHarvesterScreen as default } from '@/features/people/ui/screens/grant-harvester-screen';

@@ -1,0 +1,1 @@
+export { RestaurantScreen as default } from '@/features/restaurant/ui/screens/restaurant-screen';

@@ -1,0 +1,1 @@
+export { RestaurantsScreen as default } from '@/features/restaurant/ui/screens/restaurants-screen';

@@ -1,0 +1,1 @@
+export { AggregationScreen as default } from '@/features/aggregation/ui/screens/aggregation-screen';

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/screen';
+import { announce } from '@/services/announce';
+import { useAddHarvesterMutation } from '../../harvesters-api';
+import { HarvesterForm } from '../components/harvester-form';
+
+export function NewHarvesterScreen(): ReactNode {
+  const [add] = useAddHarvesterMutation();
+  return (
+    <Screen back title="New harvester">
+      <HarvesterForm
+        start={{}}
+        saveLabel="Add harvester"
+        onSave={(harvester) => announce(add(harvester), `${harvester.publicName} is added.`)}
+      />
+    </Screen>
+  );
+}
