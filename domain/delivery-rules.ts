@@ -5,8 +5,12 @@ import { formatQty, toThousandths } from './quantity';
 import type { Stop } from './schemas/deliveries';
 import type { Order, OrderLine } from './schemas/orders';
 import { AREAS, DELIVERY_WINDOWS } from './service-area';
+import type { Unit } from './units';
 
 const OVER_PERCENT = 10;
+
+/** How far one tap moves a quantity at the door. A finer weight can be typed. */
+export const WEIGHING_STEPS: Record<Unit, number> = { kg: 0.1, lb: 0.5, piece: 1, dozen: 0.5 };
 
 /** `uninvoiced`: nothing was delivered, or the invoice is void. It can be entered again. */
 export type DeliveryState = 'waiting' | 'ready' | 'invoiced' | 'uninvoiced';
@@ -45,6 +49,11 @@ export function deliveryBar({ status, lines, invoiceNumber }: Deliverable): stri
   }
   const unanswered = lines.find((line) => line.confirmedQty === null);
   return unanswered && `${unanswered.species} is still waiting for its harvester's answer.`;
+}
+
+/** Every line was entered as 0. */
+export function isEmptyHanded({ lines }: Pick<Order, 'lines'>): boolean {
+  return lines.every((line) => line.deliveredQty === 0);
 }
 
 /** What a line starts from: the weight on a voided invoice, or else the confirmed quantity. */

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,10 +11,14 @@ import { PageTitle } from './page-title';
 import { Slab } from './slab';
 import { Heading } from './text';
 
+function goBackOr(href: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(href);
+}
+
 /** A screen opened by its address has nothing behind it, so its way back is home. */
 export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
+  goBackOr('/');
 }
 
 /** The grey ground of every screen, which keeps its content above the keyboard. */
@@ -29,8 +33,8 @@ export function Page({ title, style, children }: ViewProps & { title: string }):
 
 interface Props {
   title: string;
-  /** A screen that lies over the tabs has a way back. */
-  back?: boolean;
+  /** A screen that lies over the tabs has a way back. It may name a better last resort than home. */
+  back?: boolean | Href;
   /** Stands at the end of the title's row. */
   action?: ReactNode;
   /** More of the header slab, under the title. */
@@ -48,7 +52,12 @@ export function Screen({ title, back, action, header, updatedAt, children }: Pro
       <Slab style={[styles.header, { paddingTop }]}>
         <Row style={styles.titleRow}>
           {back && (
-            <IconButton label="Back" icon="chevron-back" onPress={goBack} style={styles.back} />
+            <IconButton
+              label="Back"
+              icon="chevron-back"
+              onPress={() => goBackOr(back === true ? '/' : back)}
+              style={styles.back}
+            />
           )}
           <Column fill>
             <Heading

@@ -10,12 +10,20 @@ import { Text } from './text';
 
 interface Props extends Pick<ViewProps, 'style'> {
   of: { species: string; category: Category };
+  small?: boolean;
 }
 
 /** A species on its category's tint, thumbnail-sized unless styled otherwise. */
-export function SpeciesTile({ of, style }: Props): ReactNode {
+export function SpeciesTile({ of, small, style }: Props): ReactNode {
   return (
-    <View style={[styles.tile, { backgroundColor: usePalette()[of.category] }, style]}>
+    <View
+      style={[
+        styles.tile,
+        small && styles.small,
+        { backgroundColor: usePalette()[of.category] },
+        style,
+      ]}
+    >
       <Drawing picture={speciesPicture(of.species, of.category)} />
     </View>
   );
@@ -49,4 +57,5 @@ export function SpeciesRow({ of, details, children, trailing }: RowProps): React
 
 const styles = StyleSheet.create({
   tile: { width: 68, height: 56, padding: SPACE.xs / 2, borderRadius: RADIUS.control },
+  small: { width: 52, height: 42, borderRadius: RADIUS.chip },
 });

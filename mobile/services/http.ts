@@ -42,9 +42,10 @@ export async function send<T>(call: Call, token?: string | null): Promise<Outcom
 
     syncClock(stamp, askedAt);
     setOnline(true);
-    return status < 400
-      ? { data, meta: { status, etag: headers.etag } }
-      : { error: { ...data, status } };
+    if (status < 400) return { data, meta: { status, etag: headers.etag } };
+    // The refusal of a file comes as bytes too.
+    const asBytes = call.responseType === 'arraybuffer';
+    return { error: { ...(asBytes ? JSON.parse(new TextDecoder().decode(data)) : data), status } };
   } catch (error) {
     if (!isAxiosError(error)) throw error;
     return unanswered(error.code === 'ECONNABORTED' ? TOO_SLOW : UNREACHABLE);

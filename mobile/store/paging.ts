@@ -44,9 +44,14 @@ export function orListed<T extends { id: string }>(
   id: string,
   lists: Answered<Pages<T>>[],
 ): Query<T> {
-  return lists.reduce<Query<T>>((best, { currentData, fulfilledTimeStamp = 0 }) => {
+  return lists.reduce<Query<T>>((best, { currentData, fulfilledTimeStamp }) => {
     const listed = itemsOf(currentData).find((item) => item.id === id);
-    const newer = !best.currentData || fulfilledTimeStamp > (best.fulfilledTimeStamp ?? 0);
-    return listed && newer ? { ...best, currentData: listed, fulfilledTimeStamp } : best;
+    return orCopy(best, listed, fulfilledTimeStamp);
   }, query);
+}
+
+/** A record's query, answered by a copy that came at this time if that is the newer. */
+export function orCopy<T>(query: Query<T>, copy?: T, fulfilledTimeStamp = 0): Query<T> {
+  const newer = !query.currentData || fulfilledTimeStamp > (query.fulfilledTimeStamp ?? 0);
+  return copy && newer ? { ...query, currentData: copy, fulfilledTimeStamp } : query;
 }

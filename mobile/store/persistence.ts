@@ -18,7 +18,7 @@ export function keptOnDevice<S>(
 }
 
 /** Raise this when an answer changes shape: a cache of another version is dropped. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 const MOST_ANSWERS = 150;
 const OLDEST_ANSWER = 14 * DAY;
 

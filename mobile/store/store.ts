@@ -2,6 +2,7 @@ import { combineReducers, configureStore, createListenerMiddleware } from '@redu
 import { persistStore } from 'redux-persist';
 import { favouritesSlice } from '@/features/availability/favourites-slice';
 import { cartSlice } from '@/features/cart/cart-slice';
+import { weightsSlice } from '@/features/deliveries/weights-slice';
 import { catchDraftsSlice } from '@/features/harvest/catch-drafts-slice';
 import { pushSlice } from '@/features/notices/push-slice';
 import { sessionSlice } from '@/features/session/session-slice';
@@ -23,6 +24,7 @@ export const store = configureStore({
     favourites: keptOnDevice('favourites', favouritesSlice.reducer),
     appearance: keptOnDevice('appearance', appearanceSlice.reducer),
     catchDrafts: keptOnDevice('catchDrafts', catchDraftsSlice.reducer),
+    weights: keptOnDevice('weights', weightsSlice.reducer),
     push: pushSlice.reducer,
   }),
   // Both checks walk the whole cache on every action, and redux-persist's actions hold functions.

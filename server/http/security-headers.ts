@@ -22,8 +22,7 @@ export function securityHeaders(settings: Settings): Hook {
         // react-native-web writes its styles at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
-        // A PDF is fetched with the session's token, and printed from a frame.
-        frameSrc: ['blob:'],
+        frameSrc: ["'none'"],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
         formAction: ["'self'"],

@@ -1,4 +1,5 @@
 import { dayOf } from '@tidecall/domain/calendar';
+import { deliveryState, isEmptyHanded } from '@tidecall/domain/delivery-rules';
 import { lineAmount } from '@tidecall/domain/money';
 import { isUnfilled } from '@tidecall/domain/order-states';
 import type { Order, OrderLine, OrderStatus } from '@tidecall/domain/schemas/orders';
@@ -21,11 +22,14 @@ const STATUS_WORDS: Record<OrderStatus, StatusWords> = {
 };
 
 export function statusWords(order: Order): StatusWords {
+  if (isEmptyHanded(order)) return { label: 'Not delivered', tone: 'bad' };
   return isUnfilled(order) ? { label: 'Not filled', tone: 'bad' } : STATUS_WORDS[order.status];
 }
 
 export function isCharged(order: Order): boolean {
-  return order.status !== 'cancelled' && !isUnfilled(order);
+  return (
+    order.status !== 'cancelled' && !isUnfilled(order) && deliveryState(order) !== 'uninvoiced'
+  );
 }
 
 /** The best that is known of a line's quantity. */
@@ -48,6 +52,7 @@ export function stepsOf(order: Order): Step[] {
   if (order.status === 'cancelled') return [placed, step('Cancelled', order.cancelledAt)];
   const sent = step('Sent to boat', order.forwardedAt);
   if (isUnfilled(order)) return [placed, sent, step('Not filled', order.confirmedAt)];
+  if (isEmptyHanded(order)) return [placed, sent, step('Not delivered', order.deliveredAt)];
   return [
     placed,
     sent,

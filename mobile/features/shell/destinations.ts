@@ -57,6 +57,20 @@ export const TABS: readonly Tab[] = [
     roles: ['harvester'],
   },
   {
+    route: '(operator)/deliveries',
+    href: '/deliveries',
+    name: 'Deliveries',
+    icon: 'cube',
+    roles: ['operator'],
+  },
+  {
+    route: 'invoices',
+    href: '/invoices',
+    name: 'Invoices',
+    icon: 'receipt',
+    roles: ['buyer', 'operator'],
+  },
+  {
     route: 'settings',
     href: '/settings',
     name: 'Settings',
@@ -78,6 +92,9 @@ export const PAGES: Record<string, readonly Stage[]> = {
   '(buyer)/listing/[id]': ['buyer'],
   '(buyer)/restaurant': ['buyer'],
   'order/[id]': ['buyer', 'operator'],
+  'card/[id]': ['buyer', 'operator'],
+  'invoice/[id]': ['buyer', 'operator'],
+  '(operator)/stop/[id]': ['operator'],
 
   'request/[id]/index': ['harvester', 'operator'],
   'request/[id]/catch': ['harvester', 'operator'],

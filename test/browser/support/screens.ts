@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 
 export const button = (page: Page | Locator, name: string | RegExp): Locator =>
@@ -35,6 +36,13 @@ export async function addToCart(page: Page, species: string, quantity: string): 
   await button(page, `Add ${species}`).click();
   await sheet(page).getByRole('textbox').fill(quantity);
   await button(page, /^Add · /).click();
+}
+
+export async function downloadPdf(page: Page): Promise<{ name: string; content: Buffer }> {
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Download PDF').click();
+  const download = await downloading;
+  return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
 }
 
 /** Sends the app to the background and back, which makes it ask the server again at once. */

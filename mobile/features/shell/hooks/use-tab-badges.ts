@@ -9,6 +9,7 @@ export function useTabBadges(): Partial<Record<Tab['href'], number>> {
   return {
     '/cart': useStored((state) => selectCartLines(state).length),
     '/orders': useNewsCount('order'),
+    '/invoices': useNewsCount('invoice'),
     '/requests': useNewsCount('request'),
     '/aggregation': desk?.needCount,
     '/more': desk?.roleRequestCount,

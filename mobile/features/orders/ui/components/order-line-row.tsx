@@ -1,14 +1,15 @@
 import { SHORTFALL_REASONS } from '@tidecall/domain/allocation';
 import { formatMoney, formatUnitPrice } from '@tidecall/domain/money';
 import { formatQty } from '@tidecall/domain/quantity';
-import type { OrderLine } from '@tidecall/domain/schemas/orders';
+import type { Order, OrderLine } from '@tidecall/domain/schemas/orders';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/banner';
 import { Column } from '@/components/layout';
 import { Meter } from '@/components/meter';
 import { SpeciesRow } from '@/components/species-tile';
 import { Text } from '@/components/text';
-import { expectedAmount } from '../../order-words';
+import { CardLink } from '@/features/traceability/ui/components/card-link';
+import { expectedAmount, expectedQty } from '../../order-words';
 
 function progressWords({ requestedQty, confirmedQty, deliveredQty, unit }: OrderLine): string {
   const asked = formatQty(requestedQty, unit);
@@ -16,7 +17,8 @@ function progressWords({ requestedQty, confirmedQty, deliveredQty, unit }: Order
   return confirmedQty === null ? `${asked} ordered` : `${confirmedQty} of ${asked} confirmed`;
 }
 
-export function OrderLineRow({ line }: { line: OrderLine }): ReactNode {
+export function OrderLineRow({ order, line }: { order: Order; line: OrderLine }): ReactNode {
+  const hasCatch = order.status !== 'cancelled' && expectedQty(line) > 0;
   return (
     <Column gap="m">
       <SpeciesRow
@@ -35,6 +37,7 @@ export function OrderLineRow({ line }: { line: OrderLine }): ReactNode {
       {line.shortfall && (
         <Banner icon="information-circle-outline" message={SHORTFALL_REASONS[line.shortfall]} />
       )}
+      {hasCatch && <CardLink line={line} restaurantId={order.restaurantId} />}
     </Column>
   );
 }

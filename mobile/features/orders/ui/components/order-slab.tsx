@@ -12,7 +12,6 @@ import { TouchSlab } from '@/components/slab';
 import { SpeciesTile } from '@/components/species-tile';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
-import { RADIUS } from '@/constants/theme';
 import { NewsHeading } from '@/features/notices/ui/components/news-heading';
 import { useToday } from '@/hooks/use-clock';
 import { expectedAmount, expectedQty, isCharged, statusWords } from '../../order-words';
@@ -23,7 +22,7 @@ function BriefLine({ line }: { line: OrderLine }): ReactNode {
   const qty = expectedQty(line);
   return (
     <Row gap="m">
-      <SpeciesTile of={line} style={styles.tile} />
+      <SpeciesTile small of={line} />
       <Column fill>
         <Text variant="strong">{line.species}</Text>
       </Column>
@@ -63,7 +62,9 @@ export function OrderSlab({ order, gstPercent }: { order: Order; gstPercent?: nu
           {!charged && <Text colour="muted">No charge</Text>}
           {charged && gstPercent !== undefined && (
             <Text variant="price" colour="brand">
-              {formatMoney(totalsOf(lines.map(expectedAmount), gstPercent).total)}
+              {formatMoney(
+                totalsOf(lines.map(expectedAmount), order.gstPercent ?? gstPercent).total,
+              )}
             </Text>
           )}
           <Icon name="chevron-forward" size={18} colour="muted" />
@@ -75,5 +76,4 @@ export function OrderSlab({ order, gstPercent }: { order: Order; gstPercent?: nu
 
 const styles = StyleSheet.create({
   lines: { flexGrow: 1 },
-  tile: { width: 52, height: 42, borderRadius: RADIUS.chip },
 });

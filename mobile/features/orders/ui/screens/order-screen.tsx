@@ -15,12 +15,12 @@ import { useRestaurantQuery } from '@/features/restaurant/restaurant-api';
 import { DeliverTo } from '@/features/restaurant/ui/components/deliver-to';
 import { copy } from '@/services/clipboard';
 import { useOrder } from '../../hooks/use-order';
-import { expectedAmount, isCharged, statusWords, stepsOf } from '../../order-words';
+import { statusWords, stepsOf } from '../../order-words';
 import { useOrderQuery } from '../../orders-api';
 import { CancelSlab } from '../components/cancel-slab';
-import { Estimate } from '../components/estimate';
 import { OrderLineRow } from '../components/order-line-row';
 import { OrderNote } from '../components/order-note';
+import { OrderTotals } from '../components/order-totals';
 
 /** Another order from the same checkout. */
 function PlacedWith({ id }: { id: string }): ReactNode {
@@ -50,7 +50,7 @@ function OrderDetails({
   const aside = (
     <>
       <DeliverTo restaurant={restaurant} />
-      {isCharged(order) && <Estimate orders={[order.lines.map(expectedAmount)]} />}
+      <OrderTotals order={order} />
       <CancelSlab order={order} />
     </>
   );
@@ -59,7 +59,7 @@ function OrderDetails({
       <Slab>
         <OrderNote order={order} />
         {order.lines.map((line) => (
-          <OrderLineRow key={line.id} line={line} />
+          <OrderLineRow key={line.id} order={order} line={line} />
         ))}
       </Slab>
       <Slab>

@@ -1,0 +1,44 @@
+import { dayOf } from '@tidecall/domain/calendar';
+import type { Correction, Invoice } from '@tidecall/domain/schemas/invoices';
+import { formatDate, formatDay } from '@tidecall/domain/time-words';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Fact } from '@/components/fact';
+import { Slab } from '@/components/slab';
+
+const CORRECTIONS: Record<Correction['kind'], string> = {
+  reversed: 'Payment reversed',
+  settled: 'Wrong charge settled',
+};
+
+export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactNode {
+  const { seller } = invoice;
+  return (
+    <Slab>
+      <Fact
+        icon="cube-outline"
+        label={`For order ${invoice.orderNumber}`}
+        value={`Delivery ${formatDay(invoice.deliveryDate)}`}
+        onPress={() => router.navigate(`/order/${invoice.orderId}`)}
+      />
+      <Fact
+        icon="restaurant-outline"
+        label={`Billed on ${formatDate(invoice.issueDate)} to`}
+        value={invoice.buyer.name}
+      />
+      <Fact
+        icon="storefront-outline"
+        label={seller.gstNumber ? `Seller · GST no. ${seller.gstNumber}` : 'Seller'}
+        value={seller.name}
+      />
+      {invoice.corrections.map(({ kind, reason, createdAt }, place) => (
+        <Fact
+          key={place}
+          icon="arrow-undo-outline"
+          label={`${CORRECTIONS[kind]} on ${formatDay(dayOf(Date.parse(createdAt)))}`}
+          value={reason}
+        />
+      ))}
+    </Slab>
+  );
+}
