@@ -40,9 +40,9 @@ export async function startProcess(
     void child.then(({ command }) => reject(new Error(`${command} did not start.`)));
   });
 
-  /** Sends SIGTERM, and gives the exit code. */
-  async function stop() {
-    child.kill();
+  /** Gives the exit code. */
+  async function stop(signal: NodeJS.Signals = 'SIGTERM') {
+    child.kill(signal);
     return (await child).exitCode;
   }
   return { url, pid: child.pid, stop };
