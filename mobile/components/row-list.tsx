@@ -1,10 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { Button } from './button';
-import { PullToRefresh } from './pull-to-refresh';
+import { List, type ListRef } from './list';
 import { Scene } from './scene';
 import { TallSlab } from './slab';
 
@@ -21,8 +20,6 @@ interface Props<T> {
   children: (item: T) => ReactNode;
 }
 
-const STAY_PUT = { disabled: true };
-
 /** A screen's body, for a list that comes whole and is searched on the device. */
 export function RowList<T extends { id: string }>({
   matches,
@@ -33,22 +30,19 @@ export function RowList<T extends { id: string }>({
   onRefresh,
   children,
 }: Props<T>): ReactNode {
-  const list = useRef<FlashListRef<T>>(null);
+  const list = useRef<ListRef<T>>(null);
   const paddingBottom = SPACE.s + useBottomInset();
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
 
   return (
     <TallSlab>
-      <FlashList
+      <List
         key={columns}
         ref={list}
         data={matches}
         numColumns={columns}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <View style={styles.cell}>{children(item)}</View>}
-        maintainVisibleContentPosition={STAY_PUT}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+        onRefresh={onRefresh}
         contentContainerStyle={{ paddingTop: SPACE.s, paddingBottom }}
         ListHeaderComponent={header}
         ListEmptyComponent={

@@ -30,6 +30,7 @@ export const api = createApi({
     'Invoice',
     'Harvester',
     'Person',
+    'Letter',
   ],
   // Answers that no screen is using are the offline cache.
   keepUnusedDataFor: Infinity,

@@ -157,7 +157,7 @@ test('a week is copied once however often it is tapped, and publishing names the
   await button(page, 'Show all').click();
   await expect(rows).toHaveCount(3);
 
-  await button(page, 'Week after').click();
+  await button(page, 'Next week').click();
   await button(page, 'Copy last week').click();
   await expect(toast(page)).toContainText('2 drafts made from Jan 4–10.');
   await button(page, 'Copy last week').click();
@@ -231,7 +231,7 @@ test('a listing is postponed, closed early and withdrawn, each time saying first
   await button(page, 'Save draft').click();
   await expect(page.getByRole('radio', { name: 'Draft 1' })).toBeVisible();
 
-  await button(page, 'Week before').click();
+  await button(page, 'Previous week').click();
   await cached(page, lingcod.id);
   lookout.allowOutage();
   await page.route('**/api/**', (route) => route.abort());

@@ -86,7 +86,10 @@ test('offline, an invoice only ever seen in the list can be read but not paid', 
 test.describe(() => {
   test.use({ serverOptions: { env: NO_PROCESSOR } });
 
-  test('without a processor, an invoice says whom to pay and offers no card', async ({ market, openWindow }) => {
+  test('without a processor, an invoice says whom to pay and offers no card', async ({
+    market,
+    openWindow,
+  }) => {
     const { id } = await openInvoice(market);
     const page = await openWindow(market.buyer, { path: `/invoice/${id}` });
     await expect(screen(page)).toContainText('Pay Example Seafood Ltd. directly');

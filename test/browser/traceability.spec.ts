@@ -36,7 +36,15 @@ test('Check 8: the card shows where, how and who, its QR code is the lot code, a
   const lot = await market.recordCatch(listing, { actualQty: 4, area });
   await wake(page);
   await page.getByRole('link', { name: 'Traceability card for Sablefish' }).click();
-  for (const fact of ['Anoplopoma fimbria', `Where${area}`, 'HowLongline', 'WhoGrey Heron Fishing', 'Thursday, January 7, 2027', lot.code, name]) {
+  for (const fact of [
+    'Anoplopoma fimbria',
+    `Where${area}`,
+    'HowLongline',
+    'WhoGrey Heron Fishing',
+    'Thursday, January 7, 2027',
+    lot.code,
+    name,
+  ]) {
     await expect(screen(page)).toContainText(fact);
   }
   for (const colorScheme of ['light', 'dark'] as const) {

@@ -28,12 +28,12 @@ export async function startDoomedServer(
   processor.clock = { now: () => Date.now() + shift };
 
   async function start(number: number) {
-const t0=Date.now();    const running = await startProcess([process.execPath, '--import', SHIFT_CLOCK, cli, 'serve'], {
+    const running = await startProcess([process.execPath, '--import', SHIFT_CLOCK, cli, 'serve'], {
       cwd: folder,
       env: { ...settings, PORT: '0', LOG_LEVEL: 'info', CLOCK_SHIFT: String(shift) },
       onLine: (line) => JSON.parse(line).level >= 50 && errors.push(line),
     });
-globalThis.S=[...(globalThis.S??[]),Date.now()-t0];if(number==30)console.log("starts",globalThis.S.join(" "),process.uptime());    return { ...running, number, answers: 0 };
+    return { ...running, number, answers: 0 };
   }
   type Life = Awaited<ReturnType<typeof start>>;
 

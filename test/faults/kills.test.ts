@@ -35,8 +35,8 @@ async function trade(market: DoomedMarket): Promise<void> {
 test(`${KILLS} kills lose nothing and double nothing`, { timeout: 5 * MINUTE }, async () => {
   const market = await openDoomedMarket();
   const { server, mail, processor, ledger } = market;
-console.time("t");console.log("open",process.uptime());
-  await Promise.all(Array.from({ length: TRIPS_AT_ONCE }, () => trade(market)));console.timeLog("t","traded");
+
+  await Promise.all(Array.from({ length: TRIPS_AT_ONCE }, () => trade(market)));
   await server.sweep();
 
   const { app, db } = await startServer({ env: market.database });
@@ -49,7 +49,7 @@ console.time("t");console.log("open",process.uptime());
     .poll(() => operator.get('/invoices/balance'), patience)
     .toMatchObject({ owed: { count: 0 } });
 
-console.timeLog("t","drained");console.log(process.cpuUsage());  const books = await readBooks(operator, LISTING.harvestDay);
+  const books = await readBooks(operator, LISTING.harvestDay);
   checkNothingLostOrDoubled(books, ledger);
   checkBooks(books);
   checkCharges(books, processor.payments);

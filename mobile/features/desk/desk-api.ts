@@ -5,7 +5,7 @@ export const { useDeskQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     desk: build.query<Desk, void>({
       query: () => ({ url: '/desk' }),
-      providesTags: ['Listing', 'Request', 'Harvester', 'Person'],
+      providesTags: ['Listing', 'Request', 'Harvester', 'Person', 'Letter'],
     }),
   }),
 });

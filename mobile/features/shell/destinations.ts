@@ -113,6 +113,7 @@ export const PAGES: Record<string, readonly Stage[]> = {
   '(operator)/people/[id]/harvester': ['operator'],
   '(operator)/restaurants/index': ['operator'],
   '(operator)/restaurants/[id]': ['operator'],
+  '(operator)/unsent': ['operator'],
 };
 
 export function tabsOf(stage: Stage): Tab[] {

@@ -12,6 +12,6 @@ export function useTabBadges(): Partial<Record<Tab['href'], number>> {
     '/invoices': useNewsCount('invoice'),
     '/requests': useNewsCount('request'),
     '/aggregation': desk?.needCount,
-    '/more': desk?.roleRequestCount,
+    '/more': desk && desk.roleRequestCount + desk.stuckLetterCount,
   };
 }

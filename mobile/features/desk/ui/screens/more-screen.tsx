@@ -25,6 +25,7 @@ export function MoreScreen(): ReactNode {
   const harvesters = useHarvestersQuery();
   const restaurants = useRestaurantsQuery();
   const waiting = desk.data?.roleRequestCount;
+  const stuck = desk.data?.stuckLetterCount;
   const vetted = harvesters.data?.items.map((each) => each.vetted);
   const ordering = restaurants.data?.items.map((each) => !each.orderingPaused);
 
@@ -65,6 +66,14 @@ export function MoreScreen(): ReactNode {
           detail="Who holds which role"
           tally={waiting ? `${countOf(waiting, 'request')} waiting` : undefined}
           badge={waiting}
+        />
+        <DoorSlab
+          to="/unsent"
+          picture="bell"
+          name="Unsent mail"
+          detail="Mail and texts that did not go"
+          tally={stuck ? `${countOf(stuck, 'message')} waiting` : undefined}
+          badge={stuck}
         />
       </Slabs>
     </Screen>

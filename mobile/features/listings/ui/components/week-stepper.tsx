@@ -2,15 +2,11 @@ import { addDays, daysBetween, weekOf, type Day } from '@tidecall/domain/calenda
 import { formatWeek } from '@tidecall/domain/time-words';
 import { readDay, writeDay } from '@tidecall/domain/typed-day';
 import { useState, type ReactNode } from 'react';
-import { Button, IconButton } from '@/components/button';
+import { Button } from '@/components/button';
 import { DateField } from '@/components/date-time-fields';
-import { Row } from '@/components/layout';
+import { Pager } from '@/components/pager';
 import { Sheet } from '@/components/sheet';
-import { Text } from '@/components/text';
-import { Touch } from '@/components/touch';
-import { RADIUS, TARGET } from '@/constants/theme';
 import { useToday } from '@/hooks/use-clock';
-import { defineStyles } from '@/hooks/use-theme';
 
 interface Props {
   week: Day;
@@ -57,39 +53,18 @@ function JumpSheet({ week, onChoose, onClose }: Props & { onClose: () => void })
 }
 
 export function WeekStepper({ week, onChoose }: Props): ReactNode {
-  const styles = useStyles();
   const today = useToday();
   const [jumping, setJumping] = useState(false);
   return (
-    <Row style={styles.well}>
-      <IconButton
-        label="Week before"
-        icon="chevron-back"
-        onPress={() => onChoose(addDays(week, -7))}
-      />
-      <Touch onPress={() => setJumping(true)} style={styles.week}>
-        <Text variant="strong">{formatWeek(week)}</Text>
-        <Text variant="caption" colour="muted">
-          {distanceWords(week, today)}
-        </Text>
-      </Touch>
-      <IconButton
-        label="Week after"
-        icon="chevron-forward"
-        onPress={() => onChoose(addDays(week, 7))}
+    <>
+      <Pager
+        unit="week"
+        title={formatWeek(week)}
+        detail={distanceWords(week, today)}
+        onStep={(direction) => onChoose(addDays(week, 7 * direction))}
+        onJump={() => setJumping(true)}
       />
       {jumping && <JumpSheet week={week} onChoose={onChoose} onClose={() => setJumping(false)} />}
-    </Row>
+    </>
   );
 }
-
-const useStyles = defineStyles((palette) => ({
-  well: { padding: 1, borderRadius: RADIUS.control, backgroundColor: palette.well },
-  week: {
-    flex: 1,
-    minHeight: TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.control,
-  },
-}));
