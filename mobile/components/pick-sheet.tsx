@@ -9,7 +9,7 @@ import { Sheet } from './sheet';
 import { Text } from './text';
 import { Touch } from './touch';
 
-export interface PickOption {
+interface PickOption {
   value: string;
   /** From `searchText`. */
   text: string;

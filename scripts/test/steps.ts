@@ -4,7 +4,7 @@ import { fromRoot } from '../paths';
 import { runTool } from '../run-tool';
 
 /** Paths that are this step's alone, and are deleted after the run. */
-export interface Scratch {
+interface Scratch {
   folder: string;
   /** Where a test runner leaves its JSON report, to be counted. */
   report: string;
@@ -26,6 +26,7 @@ export const STEPS: Step[] = [
   { name: 'types', run: checkTypes },
   { name: 'lint', run: lint },
   { name: 'format', run: checkFormat },
+  { name: 'unused', run: () => runTool('knip', ['--no-progress']) },
   { name: 'server', run: buildServer },
   { name: 'browser', needs: 'web', run: runPlaywright },
 ];

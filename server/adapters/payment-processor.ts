@@ -6,7 +6,7 @@ export const CURRENCY = 'CAD';
 /** The longest that one call may take. Pay can make several before the app gives up at 15 seconds. */
 export const PROCESSOR_TIMEOUT = 5 * SECOND;
 
-export interface NewPayment {
+interface NewPayment {
   id: string;
   /** In cents. */
   amount: number;

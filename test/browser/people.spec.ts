@@ -3,7 +3,7 @@ import type { Harvester } from '@tidecall/domain/schemas/harvesters';
 import { inboxOf, itemsOf, type Market } from '../support/market';
 import { HARVESTER } from '../support/samples';
 import { DESKTOP, fillIn, tabTo } from './support/desk';
-import { button, cached, heading, screen, sheet, tab, toast, wake } from './support/screens';
+import { button, cached, heading, screen, sheet, tab, toast } from './support/screens';
 import { expect, expectAccessible, test } from './support/test';
 
 const person = (page: Page, name: string) =>

@@ -49,5 +49,5 @@ export const TRIPS = draw(
   50,
 );
 
-export type Trip = (typeof TRIPS)[number];
+type Trip = (typeof TRIPS)[number];
 export type Purchase = Trip['purchases'][number];

@@ -6,7 +6,7 @@ import type { Listing } from '@tidecall/domain/schemas/listings';
 import type { Order } from '@tidecall/domain/schemas/orders';
 import type { Page } from '@tidecall/domain/schemas/pages';
 import { expect } from 'vitest';
-import { groupBy } from '../../server/group-by';
+import { groupBy } from '@tidecall/domain/group-by';
 import type { Client } from './client';
 import { itemsOf } from './market';
 

@@ -31,7 +31,7 @@ function unprivileged(): { uid: number; gid: number } | undefined {
   return { uid: idOfNobody('-u'), gid: idOfNobody('-g') };
 }
 
-export async function freePort(): Promise<number> {
+async function freePort(): Promise<number> {
   const server = createServer();
   const port = await listenOnLoopback(server);
   await new Promise((resolve) => server.close(resolve));

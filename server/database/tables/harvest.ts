@@ -16,7 +16,7 @@ export interface RequestRow extends Pick<
   answeredAt: Instant | null;
 }
 
-export interface LotRow extends Pick<
+interface LotRow extends Pick<
   Lot,
   'id' | 'code' | 'listingId' | 'harvesterId' | 'area' | 'method' | 'vessel'
 > {

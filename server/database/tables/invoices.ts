@@ -9,7 +9,7 @@ import type {
 import type { Instant, Thousandths } from '../columns';
 
 /** A sum in cents, which can pass 32 bits. PostgreSQL's driver gives such a column as text. */
-export type Cents = number | string;
+type Cents = number | string;
 
 type Sums = 'subtotal' | 'gst' | 'total';
 
@@ -25,7 +25,7 @@ export interface InvoiceRow
   lastAttemptId: string | null;
 }
 
-export interface InvoiceLineRow extends Omit<InvoiceLine, 'lotId' | 'amount'> {
+interface InvoiceLineRow extends Omit<InvoiceLine, 'lotId' | 'amount'> {
   invoiceId: string;
   position: number;
   deliveredQty: Thousandths;

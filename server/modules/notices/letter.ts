@@ -2,7 +2,7 @@ import { invoiceSchema } from '@tidecall/domain/schemas/invoices';
 import { z } from 'zod';
 
 /** What a mail or text message says, before it is laid out for either. */
-export const letterSchema = z.object({
+const letterSchema = z.object({
   subject: z.string(),
   message: z.string(),
   /** Shown large: a code, or the one number that matters. */

@@ -9,7 +9,7 @@ import type { ServerOptions } from '../../support/server';
 import { onTestFinished } from './test-lifetime';
 
 /** Tuesday, 5 January 2027, 9 am in Vancouver. */
-export const TUESDAY_MORNING = '2027-01-05T16:00:00.000Z';
+const TUESDAY_MORNING = '2027-01-05T16:00:00.000Z';
 
 const TICK_MS = 20;
 

@@ -33,3 +33,8 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-file-system', () => jest.requireActual('./file-system'));

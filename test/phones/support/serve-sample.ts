@@ -1,6 +1,8 @@
 /** Serves the sample market until its parent goes, and sends it the address and a session for each role. */
 import { SAMPLE_ROLES } from '../../../dev/page/sample-roles';
+import { startProcessor } from '../../../dev/processor/start-processor';
 import { stockMarket } from '../../../dev/sample/stock-market';
+import { createHyperswitch } from '../../../server/adapters/hyperswitch';
 import type { Mail } from '../../../server/adapters/mail';
 import { createContext } from '../../../server/context';
 import { createServer } from '../../../server/create-server';
@@ -11,12 +13,14 @@ import { createOutlet, START, testSettings } from '../../support/parts';
 
 const ahead = Date.parse(START) - Date.now();
 const clock = { now: () => Date.now() + ahead };
-const settings = testSettings();
+const bank = Object.assign(await startProcessor(), { clock });
+const settings = testSettings(bank.env);
 const db = await openDatabase(settings.databaseUrl);
 await stockMarket(db, settings, clock.now());
 
 const mail = createOutlet<Mail>();
-const parts = { db, clock, mail, sms: null, processor: null, webRoot: null };
+const processor = createHyperswitch(settings.payment);
+const parts = { db, clock, mail, sms: null, processor, webRoot: null };
 const app = await createServer(settings, parts);
 await closeDueListings(createContext(settings, parts));
 const anyone = createClient(app);

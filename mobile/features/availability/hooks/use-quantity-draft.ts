@@ -11,7 +11,7 @@ import { tapFeedback } from '@/services/haptics';
 import { toast } from '@/services/toast';
 import { useStored, useStoreDispatch } from '@/store/hooks';
 
-export const OFFLINE_HINT = "You're offline. Reconnect to add to your cart.";
+const OFFLINE_HINT = "You're offline. Reconnect to add to your cart.";
 
 export interface QuantityDraft {
   text: string;
