@@ -23,8 +23,14 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findBrowser(),
-      // An outside request fails its test. This keeps it from leaving the machine, too.
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+      args: [
+        // An outside request fails its test. This keeps it from leaving the machine, too.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+        // An emulated graphics card and the unseen address bar cost a window as much as the app.
+        '--disable-gpu',
+        '--disable-software-rasterizer',
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PaintHolding,DestroyProfileOnBrowserClose',
+      ],
     },
   },
 });
