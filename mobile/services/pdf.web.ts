@@ -18,4 +18,4 @@ export async function printPdf(pdf: Pdf): Promise<void> {
 }
 
 export const SHARE_LABEL = 'Download PDF';
-export const sharePdf = savePdf;
+export { savePdf as sharePdf };

@@ -1,6 +1,6 @@
 import type { Notice } from '@tidecall/domain/schemas/notices';
 
-export type PushMessage = Pick<Notice, 'title'>;
+type PushMessage = Pick<Notice, 'title'>;
 
 /** A way for news to reach the app sooner than its next poll. */
 export interface PushChannel {
