@@ -1,11 +1,15 @@
 /** What the sample's people do, each through the server's own use case. */
+import { sumQty } from '@tidecall/domain/quantity';
 import type { User } from '@tidecall/domain/schemas/accounts';
+import type { Delivery } from '@tidecall/domain/schemas/deliveries';
 import type { Listing } from '@tidecall/domain/schemas/listings';
 import type { Order } from '@tidecall/domain/schemas/orders';
 import type { Context } from '../../server/context';
 import { toInstant } from '../../server/database/columns';
+import { recordDelivery } from '../../server/modules/deliveries/record-delivery';
 import { addListing } from '../../server/modules/listings/add-listing';
 import { placeOrders } from '../../server/modules/orders/place-orders';
+import { getOrder } from '../../server/modules/orders/queries';
 import { notFound } from '../../server/refuse';
 import type { SampleBuyer, SamplePerson } from './data/people';
 import { recall } from './ledger';
@@ -52,4 +56,14 @@ export async function order(
     unitPrice: listing.pricePerUnit,
   }));
   return placeOrders(context, await userOf(context, buyer), { lines });
+}
+
+/** Fish sold by the kilogram come in a little heavy. */
+export async function deliver(context: Context, id: string): Promise<Delivery> {
+  const { lines } = await getOrder(context, id);
+  const weighed = lines.map((line) => ({
+    lineId: line.id,
+    deliveredQty: line.confirmedQty ? sumQty([line.confirmedQty, line.unit === 'kg' ? 0.2 : 0]) : 0,
+  }));
+  return recordDelivery(context, { orderId: id, lines: weighed, confirmOver: true });
 }

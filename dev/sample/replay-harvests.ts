@@ -16,7 +16,7 @@ import { closeListing } from '../../server/modules/listings/close-listing';
 import { recordCatch } from '../../server/modules/lots/record-catch';
 import { cancelOrder } from '../../server/modules/orders/cancel-order';
 import { notFound } from '../../server/refuse';
-import { order, publish, userOf } from './actions';
+import { deliver, order, publish, userOf } from './actions';
 import { PAST_HARVESTS, TODAYS_HARVESTS, type Harvest } from './data/harvests';
 import { recall, remember } from './ledger';
 import type { Timeline } from './timeline';
@@ -56,16 +56,19 @@ async function replay(
   const listing = await publish(opening, { ...harvest, harvestDay, cutoff });
   await remember(opening, key, listing.id);
 
+  const orderIds: string[] = [];
   for (const [turn, [buyer, qty]] of harvest.orders.entries()) {
     const [placed] = await order(at(cutoff - 14 * HOUR + turn * 47 * MINUTE), buyer, [
       { listing, qty },
     ]);
     if (placed && buyer === harvest.cancelledBy) {
       await cancelOrder(at(cutoff - 8 * HOUR), await userOf(opening, buyer), placed.id);
-    }
+    } else if (placed) orderIds.push(placed.id);
   }
   await closeListing(at(cutoff), listing.id);
   await goFishing(timeline, harvest, listing);
+  if (harvest.caught === undefined) return;
+  for (const id of orderIds) await deliver(at(startOfDay(listing.deliveryDate) + 10 * HOUR), id);
 }
 
 async function goFishing({ at }: Timeline, harvest: Harvest, listing: Listing): Promise<void> {

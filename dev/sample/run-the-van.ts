@@ -1,17 +1,14 @@
 import { addDays, DAY, dayOf, HOUR, MINUTE, startOfDay, type Day } from '@tidecall/domain/calendar';
 import { deliveryState } from '@tidecall/domain/delivery-rules';
 import { sumQty } from '@tidecall/domain/quantity';
-import type { Delivery } from '@tidecall/domain/schemas/deliveries';
 import type { Order } from '@tidecall/domain/schemas/orders';
-import type { Context } from '../../server/context';
 import { newId, toInstant } from '../../server/database/columns';
 import { transact } from '../../server/database/transact';
-import { recordDelivery } from '../../server/modules/deliveries/record-delivery';
 import { closeListing } from '../../server/modules/listings/close-listing';
 import { recordCatch } from '../../server/modules/lots/record-catch';
 import { getOrder } from '../../server/modules/orders/queries';
 import { recordPayment } from '../../server/modules/payments/record-payment';
-import { order, publish, userOf } from './actions';
+import { deliver, order, publish, userOf } from './actions';
 import { PAST_ROUNDS, TODAYS_STOPS, type SampleStop } from './data/rounds';
 import { THIS_WEEK } from './data/this-week';
 import { recall, remember } from './ledger';
@@ -49,16 +46,6 @@ async function loadVan({ at }: Timeline, day: Day, stops: SampleStop[]): Promise
     });
   }
   return orders;
-}
-
-/** Fish sold by the kilogram come in a little heavy. */
-async function deliver(context: Context, id: string): Promise<Delivery> {
-  const { lines } = await getOrder(context, id);
-  const weighed = lines.map((line) => ({
-    lineId: line.id,
-    deliveredQty: line.confirmedQty ? sumQty([line.confirmedQty, line.unit === 'kg' ? 0.2 : 0]) : 0,
-  }));
-  return recordDelivery(context, { orderId: id, lines: weighed, confirmOver: true });
 }
 
 async function runPastRounds(timeline: Timeline): Promise<void> {

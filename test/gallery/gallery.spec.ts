@@ -9,12 +9,9 @@ import { HARVESTER } from './subjects/harvester';
 import { NEWCOMER } from './subjects/newcomer';
 import { OPERATOR } from './subjects/operator';
 
-// The usual phone comes last, since the next step starts from there.
-const WINDOWS = [
-  { width: 1280, height: 800 },
-  { width: 320, height: 640 },
-  { width: 390, height: 844 },
-];
+const PHONE = { width: 390, height: 844 };
+// The desktop comes last, since some sheets become panels there.
+const WINDOWS = [PHONE, { width: 320, height: 640 }, { width: 1280, height: 800 }];
 const ALL_BUT_THE_SESSION = /\/api\/(?!me$)/;
 
 async function photograph(page: Page, name: string): Promise<void> {
@@ -28,6 +25,7 @@ async function photograph(page: Page, name: string): Promise<void> {
       await page.screenshot({ path });
     }
   }
+  await page.setViewportSize(PHONE);
 }
 
 async function settle(page: Page): Promise<void> {

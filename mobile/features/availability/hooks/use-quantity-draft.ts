@@ -19,6 +19,8 @@ export interface QuantityDraft {
   inCart: boolean;
   /** Why it cannot go in the cart as it stands. */
   problem?: string;
+  /** The problem is in what was typed. */
+  invalid: boolean;
   /** "Add · $120.00" */
   label: string;
   save: () => void;
@@ -47,5 +49,5 @@ export function useQuantityDraft(listing: Listing, onSaved: () => void): Quantit
   };
 
   const label = problem ? verb : `${verb} · ${formatMoney(lineAmount(qty, listing.pricePerUnit))}`;
-  return { text, setText, inCart: Boolean(line), problem, label, save };
+  return { text, setText, inCart: Boolean(line), problem, invalid: Boolean(fault), label, save };
 }

@@ -18,7 +18,7 @@ export function DraftStepper({ listing, draft, ...props }: Props): ReactNode {
       text={draft.text}
       onChangeText={draft.setText}
       onSubmit={draft.save}
-      invalid={Boolean(draft.problem)}
+      invalid={draft.invalid}
     />
   );
 }

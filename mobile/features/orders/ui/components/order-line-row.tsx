@@ -13,6 +13,7 @@ import { expectedAmount, expectedQty } from '../../order-words';
 
 function progressWords({ requestedQty, confirmedQty, deliveredQty, unit }: OrderLine): string {
   const asked = formatQty(requestedQty, unit);
+  if (deliveredQty === requestedQty) return `${asked} delivered`;
   if (deliveredQty !== null) return `${formatQty(deliveredQty, unit)} delivered, ${asked} ordered`;
   return confirmedQty === null ? `${asked} ordered` : `${confirmedQty} of ${asked} confirmed`;
 }

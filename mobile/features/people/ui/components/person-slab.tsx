@@ -3,7 +3,7 @@ import type { Person } from '@tidecall/domain/schemas/people';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, TextButton } from '@/components/button';
+import { Button, IconButton } from '@/components/button';
 import { Fact } from '@/components/fact';
 import { Row } from '@/components/layout';
 import { NameRow } from '@/components/name-row';
@@ -33,10 +33,10 @@ export function PersonSlab({ person, onDecide }: Props): ReactNode {
   useSeen('person', id);
 
   const remove = person.role !== 'buyer' && (
-    <TextButton
-      label="Remove role"
-      aria-label={`Remove role of ${nameOf(person)}`}
-      colour="bad"
+    <IconButton
+      kind="caution"
+      icon="person-remove-outline"
+      label={`Remove role of ${nameOf(person)}`}
       disabled={disabled}
       onPress={() => onDecide('remove')}
     />

@@ -7,7 +7,7 @@ import { ContactFact } from '@/components/contact-fact';
 
 export function SellerSlab(): ReactNode {
   const seller = useMarketQuery().data?.seller;
-  if (!seller) return null;
+  if (!seller || !(seller.phone ?? seller.email ?? seller.address)) return null;
   return (
     <Slab>
       <Heading>{`Contact ${seller.name}`}</Heading>

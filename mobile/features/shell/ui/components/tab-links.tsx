@@ -85,7 +85,15 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.slab,
   },
   barTabs: { flexDirection: 'row' },
-  barTab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center' },
+  // A long name takes room from its neighbours before it is cut short.
+  barTab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '18%',
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   barName: { fontSize: 11, letterSpacing: -0.2 },
   barBadge: { position: 'absolute', top: 3, left: '50%', marginLeft: 3 },
   rail: {
