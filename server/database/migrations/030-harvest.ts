@@ -23,6 +23,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .execute();
   await addIndex(db, 'harvestRequests', ['sentAt', 'id']);
   await addIndex(db, 'harvestRequests', ['harvesterId', 'sentAt', 'id']);
+  await addIndex(db, 'harvestRequests', ['harvesterId', 'listingId']);
   await addIndex(db, 'harvestRequests', ['awaiting', 'sentAt']);
 
   await db.schema

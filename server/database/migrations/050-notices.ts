@@ -22,12 +22,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .columns(['userId', 'createdAt'])
     .where(sql.ref('readAt'), 'is', null)
     .execute();
-  await db.schema
-    .createIndex('notices_unread_by_record')
-    .on('notices')
-    .columns(['recordId', 'userId'])
-    .where(sql.ref('readAt'), 'is', null)
-    .execute();
+  await addIndex(db, 'notices', ['recordId', 'userId']);
 
   await db.schema
     .createTable('outbox')
