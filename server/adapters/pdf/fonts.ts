@@ -14,6 +14,16 @@ export interface Run {
 // Not a setting: the build writes the folder of its own copies in here.
 const FOLDER = process.env.BUNDLED_FONTS ?? '../../../node_modules/@expo-google-fonts/';
 
+const OTHER_SCRIPTS: Face[] = [
+  'gurmukhi',
+  'devanagari',
+  'thai',
+  'arabic',
+  'hebrew',
+  'chinese',
+  'korean',
+];
+
 const LETTER_WITH_MARKS = /\P{M}\p{M}*/gu;
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 const EMOJI = /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}/u;
@@ -31,7 +41,7 @@ function open(face: Face): Font {
 
 function faceFor(letter: string, weight: Weight): Face | undefined {
   const heavy = weight === 'semibold' || weight === 'bold';
-  const faces: Face[] = [weight, heavy ? 'notoSemibold' : 'noto', 'chinese', 'korean'];
+  const faces: Face[] = [weight, heavy ? 'notoSemibold' : 'noto', ...OTHER_SCRIPTS];
   const points = [...letter].map((character) => character.codePointAt(0) ?? 0);
   const face = faces.find((each) => points.every((at) => open(each).hasGlyphForCodePoint(at)));
   // A letter that no font has shows as a box, so that its loss is seen. An emoji is only ornament.

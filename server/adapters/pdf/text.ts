@@ -3,6 +3,7 @@ import { LineBreaker } from 'linebreak';
 import { lettersOf, runsOf, type Run, type Weight } from './fonts';
 import type { Block } from './layout';
 import { INKS, type Ink, type Paper } from './paper';
+import { leftToRight } from './reading-order';
 
 export interface Style {
   size: number;
@@ -84,7 +85,7 @@ function drawLine(paper: Paper, line: string, x: number, baseline: number, style
   } as const;
   paper.fillColor(INKS[style.ink ?? 'text']);
   let left = x;
-  for (const run of runsOf(line, style.weight)) {
+  for (const run of leftToRight(runsOf(line, style.weight))) {
     const draw = (): Paper =>
       paper.font(run.font, style.size).text(run.text, left, baseline, options);
     if (/\p{M}/u.test(run.text)) spellOut(paper, run.text, draw);
