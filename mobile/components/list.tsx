@@ -14,7 +14,11 @@ interface Props<T> extends Omit<FlashListProps<T>, 'onRefresh'> {
 const STAY_PUT = { disabled: true };
 
 /** Draws only the rows in view, and reuses each for other records as it scrolls. */
-export function List<T extends { id: string }>({ onRefresh, ...props }: Props<T>): ReactNode {
+export function List<T extends { id: string }>({
+  onRefresh,
+  renderItem,
+  ...props
+}: Props<T>): ReactNode {
   return (
     <FlashList
       keyExtractor={({ id }) => id}
@@ -22,6 +26,8 @@ export function List<T extends { id: string }>({ onRefresh, ...props }: Props<T>
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      // FlashList keeps the rows of a deferred render that React put aside, and so can run past the data.
+      renderItem={(row) => (row.item && renderItem?.(row)) ?? null}
       {...props}
     />
   );

@@ -19,14 +19,14 @@ export function RefreshControl({
   const begin = ({ currentTarget, touches }: TouchEvent): void => {
     start.current = currentTarget.firstElementChild?.scrollTop === 0 ? touches[0] : undefined;
   };
-  const follow = ({ touches }: TouchEvent): void => {
-    if (!start.current || !touches[0]) return;
-    const down = touches[0].clientY - start.current.clientY;
-    const across = Math.abs(touches[0].clientX - start.current.clientX);
-    setPull(down > across ? Math.min(1, down / FULL_PULL) : 0);
+  const pullAt = ({ changedTouches: { 0: touch } }: TouchEvent): number => {
+    if (!start.current || !touch) return 0;
+    const down = touch.clientY - start.current.clientY;
+    const across = Math.abs(touch.clientX - start.current.clientX);
+    return down > across ? Math.min(1, down / FULL_PULL) : 0;
   };
-  const release = (): void => {
-    if (pull === 1 && !refreshing) onRefresh?.();
+  const release = (event: TouchEvent): void => {
+    if (pullAt(event) === 1 && !refreshing) onRefresh?.();
     setPull(0);
   };
 
@@ -34,7 +34,7 @@ export function RefreshControl({
   return (
     <div
       onTouchStart={begin}
-      onTouchMove={follow}
+      onTouchMove={(event) => setPull(pullAt(event))}
       onTouchEnd={release}
       onTouchCancel={() => setPull(0)}
       style={{
