@@ -1,4 +1,4 @@
-import { addDays, type Day } from './calendar';
+import { addDays, endOfDay, type Day } from './calendar';
 import { cutoffOnMove } from './listing-rules';
 import { isClosed } from './ordering';
 import type { Listing } from './schemas/listings';
@@ -23,20 +23,24 @@ export function withdrawBar(
   return harvested ? 'A listing with a catch or a delivery cannot be withdrawn.' : undefined;
 }
 
-export function earliestPostponedDay({ harvestDay }: Pick<Listing, 'harvestDay'>, today: Day): Day {
+export function nextHarvestDay({ harvestDay }: Pick<Listing, 'harvestDay'>, today: Day): Day {
   return harvestDay < today ? today : addDays(harvestDay, 1);
 }
 
+/** A postponement can be taken back, as far as the day that the restaurants first ordered for. */
 export function postponedDayProblem(
-  listing: Pick<Listing, 'harvestDay'>,
+  { harvestDay, postponedFrom }: { harvestDay: Day; postponedFrom: Day | null },
   day: Day,
   today: Day,
 ): string | undefined {
-  const earliest = earliestPostponedDay(listing, today);
-  return day < earliest ? `Choose ${formatDay(earliest)} or a later day.` : undefined;
+  const first = postponedFrom ?? addDays(harvestDay, 1);
+  const earliest = first < today ? today : first;
+  if (day < earliest) return `Choose ${formatDay(earliest)} or a later day.`;
+  return day === harvestDay ? 'That is the day it has now. Choose another.' : undefined;
 }
 
 /** A cutoff that has passed stays where it is, since a closed listing never reopens. */
 export function cutoffOnPostponing(listing: Listing, harvestDay: Day, now: number): number {
-  return isClosed(listing, now) ? Date.parse(listing.cutoffAt) : cutoffOnMove(listing, harvestDay);
+  if (isClosed(listing, now)) return Date.parse(listing.cutoffAt);
+  return Math.max(now, Math.min(cutoffOnMove(listing, harvestDay), endOfDay(harvestDay)));
 }

@@ -67,6 +67,9 @@ export function termsFault(terms: ListingTerms): TermFault | undefined {
   if (!suitsUnit(terms.estQty, terms.unit)) {
     return { field: 'estQty', message: 'The estimate must come to whole pieces.' };
   }
+  if (terms.increment > terms.estQty) {
+    return { field: 'increment', message: 'The order step cannot be more than the estimate.' };
+  }
   if (Date.parse(terms.cutoffAt) > endOfDay(terms.harvestDay)) {
     return { field: 'cutoffAt', message: 'The cutoff cannot be after the harvest day.' };
   }

@@ -8,7 +8,8 @@ export const ORDER_MOVES: Record<OrderStatus, readonly OrderStatus[]> = {
   // Back to forwarded when its only short line is postponed to an order of its own.
   partially_confirmed: ['forwarded', 'confirmed', 'delivered'],
   confirmed: ['partially_confirmed', 'delivered'],
-  delivered: [],
+  // Back, when the wrong stop was completed.
+  delivered: ['partially_confirmed', 'confirmed'],
   cancelled: [],
 };
 

@@ -5,6 +5,8 @@ export type RefusalCode =
 export interface RefusalDetails {
   field?: string;
   lines?: { listingId: string; message: string }[];
+  /** What an earlier checkout with the same key placed. */
+  orderIds?: string[];
 }
 
 /** A request that the business turns down. Its message is fit to show a person. */

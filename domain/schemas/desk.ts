@@ -43,7 +43,11 @@ export const listingOrdersSchema = z.object({
   restaurantCount: z.int(),
   /** It has a lot or a delivery, and can no longer be withdrawn or postponed. */
   harvested: z.boolean(),
+  /** The harvest day that it had before it was first postponed, and can go back to. */
+  postponedFrom: z.iso.date().nullable(),
   request: harvestRequestSchema.nullable(),
   harvester: harvesterSchema,
+  /** A mail or a text message can be sent to the harvester. */
+  harvesterReachable: z.boolean(),
 });
 export type ListingOrders = z.output<typeof listingOrdersSchema>;

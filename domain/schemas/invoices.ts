@@ -39,7 +39,15 @@ const attemptSchema = z.object({
 });
 export type Attempt = z.output<typeof attemptSchema>;
 
-const correctionSchema = z.object({
+const paymentSchema = z.object({
+  paidAt: z.iso.datetime().nullable(),
+  paymentMethod: z.enum(['card', 'cheque', 'e_transfer']).nullable(),
+  /** The processor's id of the payment, or what the operator noted, such as a cheque's number. */
+  paymentRef: z.string().nullable(),
+});
+
+/** A reversal keeps the payment that it took back. */
+const correctionSchema = paymentSchema.extend({
   /** A cheque or e-transfer was taken back, or a charge of the wrong amount was settled by hand. */
   kind: z.enum(['reversed', 'settled']),
   reason: z.string(),
@@ -65,10 +73,7 @@ export const invoiceSchema = partiesSchema.extend({
   gstPercent: z.number(),
   gst: z.int(),
   total: z.int(),
-  paidAt: z.iso.datetime().nullable(),
-  paymentMethod: z.enum(['card', 'cheque', 'e_transfer']).nullable(),
-  /** The processor's id of the payment, or what the operator noted, such as a cheque's number. */
-  paymentRef: z.string().nullable(),
+  ...paymentSchema.shape,
   /** The latest try at paying by card. */
   lastAttempt: attemptSchema.nullable(),
   /** Oldest first. */

@@ -22,10 +22,16 @@ function useHalf<Values extends FieldValues, Output>(
   other: Path<Values>,
 ): Omit<TypedFieldProps, 'label'> {
   const {
-    field: { value, onChange, onBlur },
+    field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name, rules: { deps: [other] } });
-  return { value: value ?? '', onChangeText: onChange, onBlur, error: fieldState.error?.message };
+  return {
+    ref,
+    value: value ?? '',
+    onChangeText: onChange,
+    onBlur,
+    error: fieldState.error?.message,
+  };
 }
 
 /** A form's date and time, side by side where they fit. */

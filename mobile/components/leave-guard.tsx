@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { router, type Href } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
+import { askBeforeUnloading } from '@/services/page-exits';
 import { ConfirmSheet } from './confirm-sheet';
 import { goBack } from './screen';
 
@@ -15,7 +16,9 @@ interface Props {
 export function LeaveGuard({ dirty, saved, backTo }: Props): ReactNode {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(dirty && !saved, ({ data }) => setLeaving(data.action));
+  const atStake = dirty && !saved;
+  usePreventRemove(atStake, ({ data }) => setLeaving(data.action));
+  useEffect(() => (atStake ? askBeforeUnloading() : undefined), [atStake]);
   useEffect(() => {
     if (saved && backTo) router.dismissTo(backTo);
     else if (saved) goBack();

@@ -9,12 +9,14 @@ import { SPACE } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-theme';
 import { FieldNote } from './field-note';
 import { Icon, type IconName } from './icon';
-import { InputWell } from './input';
+import { InputWell, type InputProps } from './input';
 import { Column } from './layout';
 import { Text } from './text';
 import { Touch } from './touch';
 
 export interface TypedFieldProps {
+  /** Lets a form bring the field into view, where the value is typed. */
+  ref?: InputProps['ref'];
   label: string;
   value: string;
   onChangeText: (text: string) => void;

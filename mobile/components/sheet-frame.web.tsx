@@ -1,16 +1,10 @@
-import { useRef, useState, type ReactNode } from 'react';
-import {
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-  type GestureResponderEvent,
-} from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { defineStyles } from '@/hooks/use-theme';
 import { useWidthOf } from '@/hooks/use-width';
 import type { SheetFrameProps } from './sheet-frame';
+import { Touch } from './touch';
 
 export { Fragment as SheetHost } from 'react';
 export { TextInput as SheetAwareInput } from 'react-native';
@@ -25,12 +19,16 @@ function springIn(node: unknown): void {
   );
 }
 
-/** A real dialog, which holds the focus and closes on Escape. On a wide window it is centred. */
+/** A real dialog, which holds the focus and closes on Escape or Back. On a wide window it is centred. */
 export function SheetFrame({ label, onClose, children, footer }: SheetFrameProps): ReactNode {
   const styles = useStyles();
   const centred = useWidthOf('tablet');
   const grabbedAt = useRef(0);
   const [dragged, setDragged] = useState(0);
+  useEffect(() => {
+    window.addEventListener('popstate', onClose);
+    return () => window.removeEventListener('popstate', onClose);
+  }, [onClose]);
 
   const grab = ({ nativeEvent }: GestureResponderEvent): boolean => {
     grabbedAt.current = nativeEvent.pageY;
@@ -59,7 +57,7 @@ export function SheetFrame({ label, onClose, children, footer }: SheetFrameProps
           <ScrollView>{children}</ScrollView>
           {footer}
         </View>
-        <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.backdrop} />
+        <Touch aria-label="Close" onPress={onClose} style={styles.backdrop} />
       </View>
     </Modal>
   );

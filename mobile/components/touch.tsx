@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useId, type ReactNode, type Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,6 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { isStrayPress, noteTouch } from '@/services/double-tap';
 
 export interface TouchProps extends Omit<PressableProps, 'style'> {
   ref?: Ref<View>;
@@ -14,11 +15,14 @@ export interface TouchProps extends Omit<PressableProps, 'style'> {
 }
 
 /** Anything that can be tapped: it is a button unless told otherwise, and dims under the finger. */
-export function Touch({ style, ...props }: TouchProps): ReactNode {
+export function Touch({ style, onPress, ...props }: TouchProps): ReactNode {
+  const id = useId();
   return (
     <Pressable
       role="button"
       {...props}
+      onTouchStart={noteTouch}
+      onPress={(event) => !isStrayPress(event, id) && onPress?.(event)}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

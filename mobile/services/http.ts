@@ -6,7 +6,7 @@ import { setOnline } from './connection';
 
 export type Call = Pick<
   AxiosRequestConfig,
-  'url' | 'method' | 'params' | 'data' | 'timeout' | 'responseType'
+  'url' | 'method' | 'params' | 'data' | 'responseType'
 > & { headers?: Record<string, string | undefined> };
 
 /** Why a call failed. With no `status` the server never answered, and may or may not have acted. */

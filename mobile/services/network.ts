@@ -8,8 +8,11 @@ const RETRY_EVERY = 3000;
 /** Goes offline with the device's network, and back online as soon as the server answers. */
 export function watchNetwork(): () => void {
   let connected = true;
+  let probing = false;
   const probe = (): void => {
-    if (connected && !isOnline()) void send({ url: '/health', timeout: RETRY_EVERY });
+    if (!connected || isOnline()) return;
+    probing = true;
+    void send({ url: '/health' }).then(() => (probing = false));
   };
 
   // Left alone, NetInfo probes a Google address. Only our own server's answers matter here.
@@ -19,7 +22,7 @@ export function watchNetwork(): () => void {
     if (connected) probe();
     else setOnline(false);
   });
-  const timer = setInterval(probe, RETRY_EVERY);
+  const timer = setInterval(() => !probing && probe(), RETRY_EVERY);
 
   return () => {
     stopListening();

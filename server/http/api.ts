@@ -21,6 +21,13 @@ export type Api = FastifyInstance<
 
 export const idParams = z.object({ id: idField });
 
+const KEY_HINT = 'An Idempotency-Key has 1 to 255 characters.';
+
+/** For a call that is safe to send again. */
+export const repeatHeaders = z.looseObject({
+  'idempotency-key': z.string().min(1, KEY_HINT).max(255, KEY_HINT).optional(),
+});
+
 /** The answer of a call that has nothing to report. */
 export const doneSchema = z.object({ ok: z.literal(true) });
 

@@ -165,3 +165,21 @@ test('deliveries are for operators alone', async () => {
   await expectRefused(operator.get(stop), 404);
   await expectRefused(operator.get('/deliveries?day=Sunday'), 400);
 });
+
+test('a delivery entered by mistake is undone, once it has no invoice', async () => {
+  const market = await openMarket();
+  const order = await caughtOrder(market);
+  const undo = () => market.operator.post(`/orders/${order.id}/undo-delivery`);
+  await deliver(market, order, [0]);
+  expect(await undo()).toEqual(order);
+
+  const { id } = await invoiceOf(deliver(market, order));
+  await expectRefused(undo(), 409, /void invoice INV-2027-0001 first/);
+  await market.operator.post(`/invoices/${id}/void`, { reason: 'Wrong stop' });
+  expect([await undo(), await undo()]).toEqual([order, order]);
+  const titles = (await inboxOf(market.buyer)).map(({ title }) => title);
+  expect(titles.slice(0, 2)).toEqual([
+    'Order 1001 is still to come',
+    'Invoice INV-2027-0001 is void',
+  ]);
+});

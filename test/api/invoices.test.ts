@@ -108,7 +108,8 @@ test('a cheque pays an invoice, which then cannot be voided until it is reversed
   await expectRefused(act('record-payment', CHEQUE), 409, /already paid/);
   await expectRefused(act('void', REASON), 409, 'A paid invoice cannot be voided.');
 
-  const corrections = [expect.objectContaining({ kind: 'reversed', reason: 'Bounced' })];
+  const { status, ...cheque } = paid;
+  const corrections = [expect.objectContaining({ kind: 'reversed', reason: 'Bounced', ...cheque })];
   expect(await act('reverse-payment', { reason: 'Bounced' })).toEqual({ ...invoice, corrections });
   expect((await inboxOf(market.buyer))[0]?.title).toMatch(/open again/);
   expect((await act('void', REASON)).status).toBe('void');

@@ -132,3 +132,8 @@ test('a week holds at most 2,000 listings', async () => {
   const nextWeek = await publish({ harvestDay: '2027-01-14' });
   await expectRefused(change(nextWeek, { harvestDay: '2027-01-09' }), 409, /2,000 listings/);
 });
+
+test('a listing that no one could order from is refused', async () => {
+  const { publish } = await openMarket();
+  await expectRefused(publish({ increment: 5, estQty: 4 }), 400, /more than the estimate/);
+});

@@ -104,7 +104,7 @@ test('a request that lapsed in a storm goes out again for the new day', async ()
   expect(await answer(request, 12)).toMatchObject({ status: 'confirmed', harvestDay: MONDAY });
 });
 
-test('only a published or closed listing is postponed, and only to a later day', async () => {
+test('only a published or closed listing is postponed, and at first only to a later day', async () => {
   const { operator, publish, postpone } = await openMarket();
   const listing = await publish();
   await expectRefused(postpone(listing, '2027-01-08'), 400, /Sun, Jan 10 or a later/);
@@ -129,4 +129,41 @@ test("postponing cannot bring an unvetted harvester's past listing back", async 
   await reach('2027-01-10T16:00:00Z');
   await operator.patch(`/harvesters/${harvester.id}`, { vetted: false });
   await expectRefused(postpone(listing, MONDAY), 409, /no longer vetted/);
+});
+
+test('a mistyped postponement can be taken back, as far as the day that was ordered for', async () => {
+  const { buyer, publish, order, orderNow, postpone } = await openMarket();
+  const listing = await publish();
+  const placed = await order(buyer, [listing, 4]);
+  await postpone(listing, '2027-10-01');
+  await expectRefused(postpone(listing, '2027-01-08'), 400, 'Choose Sat, Jan 9 or a later day.');
+
+  expect(await postpone(listing, listing.harvestDay)).toEqual({ ...listing, reservedQty: 4 });
+  expect(await orderNow(placed)).toEqual(placed);
+  const [notice] = await inboxOf(buyer);
+  expect(notice?.title).toBe('Order 1001: Sablefish brought forward to Sun, Jan 10');
+});
+
+test('a harvest brought back past its usual cutoff closes now, and not in the past', async () => {
+  const { buyer, publish, order, reach, sweep, postpone, requestOf } = await openMarket();
+  const listing = await publish();
+  await postpone(listing, '2027-10-01');
+  await reach('2027-01-08T16:00:00.000Z');
+  await order(buyer, [listing, 4]);
+
+  const { cutoffAt } = await postpone(listing, listing.harvestDay);
+  expect(cutoffAt).toMatch(/^2027-01-08T16:00/);
+  await sweep();
+  expect(await requestOf(listing)).toMatchObject({ totalQty: 4 });
+});
+
+test("one week's weather is not copied into the next", async () => {
+  const { operator, publish, postpone, reach } = await openMarket();
+  await reach((await postpone(await publish(), MONDAY)).cutoffAt);
+  expect(await operator.post('/weeks/2027-01-18/copy-last')).toMatchObject({ copiedCount: 0 });
+  await operator.post(`/weeks/${MONDAY}/copy-last`);
+  expect(await itemsOf(operator, `/listings?week=${MONDAY}`)).toMatchObject([
+    { status: 'closed', harvestDay: MONDAY },
+    { status: 'draft', harvestDay: '2027-01-16', cutoffAt: '2027-01-14T07:00:00.000Z' },
+  ]);
 });

@@ -2,6 +2,7 @@ import type { Listing } from '@tidecall/domain/schemas/listings';
 import { expect, test } from 'vitest';
 import { inboxOf, itemsOf, openMarket } from '../support/market';
 import { expectRefused } from '../support/refused';
+import { openWithTwoOrders } from '../support/two-orders';
 
 async function open() {
   const market = await openMarket();
@@ -90,4 +91,12 @@ test('a listing with a lot or a delivery cannot be withdrawn', async () => {
     .execute();
 
   for (const listing of [caught, delivered]) await expectRefused(withdraw(listing), 409);
+});
+
+test('an order that is emptied after its answer dates from the day that it was emptied', async () => {
+  const { operator, listing, request, orders, answer, reach, orderNow } = await openWithTwoOrders();
+  await answer(request, 12);
+  await reach('2027-01-09T16:00:00.000Z');
+  await operator.post(`/listings/${listing.id}/withdraw`);
+  expect((await orderNow(orders[0])).confirmedAt).toMatch(/^2027-01-09T16:00/);
 });

@@ -246,3 +246,25 @@ test('Tab meets the cards in the order shown, after scrolling and filtering too'
   await expect(card(page, 'Chinook salmon')).toBeVisible();
   await expect(async () => expect(await inDocument()).toEqual(await speciesShown(page))).toPass();
 });
+
+test('a search that finds nothing this week leads to what next week has', async ({
+  market,
+  openWindow,
+}) => {
+  await market.publish();
+  await market.publish({ species: 'Lingcod', harvestDay: '2027-01-14' });
+  const page = await openWindow(market.buyer);
+  await page.getByRole('searchbox').fill('ling');
+  await button(page, 'See 1 next week').click();
+  await expect.poll(() => speciesShown(page)).toEqual(['Lingcod']);
+});
+
+test("the browser's Back leaves no sheet behind", async ({ market, openWindow }) => {
+  await market.publish();
+  const page = await openWindow(market.buyer, { path: '/cart' });
+  await button(page, "See what's available").click();
+  await button(page, 'Add Sablefish').click();
+  await expect(sheet(page)).toBeVisible();
+  await page.goBack();
+  await expect(sheet(page)).toBeHidden();
+});

@@ -29,6 +29,9 @@ test('a small catch warns first, shows its lot code, and can be corrected', asyn
   await field(page, 'Quantity').fill('9,5');
   await expect(screen(page)).toContainText('2.5 kg less than was confirmed');
 
+  await field(page, 'Date').fill('jan 2');
+  await expect(screen(page)).toContainText('That is 7 days before the harvest day');
+  await field(page, 'Date').fill('today');
   await field(page, 'Time').fill('6:40');
   await button(page, 'Save catch').click();
   await expect(screen(page)).toContainText('6:40 could mean 6:40 am or 6:40 pm.');
@@ -84,6 +87,10 @@ test('a dropped connection loses nothing typed, and the retry makes no second lo
   await expect.poll(() => itemsOf(market.harvester, '/lots')).toHaveLength(1);
   await page.waitForFunction(() => localStorage['tidecall.catchDrafts']?.includes('7mesh'));
 
+  await button(page, 'Back').click();
+  await expect(screen(page)).toContainText('Your catch record is not sent yet.');
+  await button(page, 'Record catch').click();
+  await expect(field(page, 'Area')).toHaveValue('Sḵwx̱wú7mesh');
   await page.reload();
   await expect(field(page, 'Quantity')).toHaveValue('11 kg');
   await field(page, 'Method').fill('Trap');

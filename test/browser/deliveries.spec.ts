@@ -106,3 +106,35 @@ test('a late stop stays on top, and one that got nothing can be entered again', 
   await expect(toast(page)).toContainText('$59.85');
   expect(await itemsOf(alpine, '/invoices')).toMatchObject([{ lines: [{ deliveredQty: 1.9 }] }]);
 });
+
+test('a stop that is not due asks first, through a double tap too, and can be put back on the round', async ({
+  market,
+  openWindow,
+}) => {
+  const { deliveryDate } = await caughtOrder(market);
+  const path = `/deliveries?day=${deliveryDate}`;
+  const page = await openWindow(market.operator, { path, reducedMotion: 'reduce' });
+  await stopRows(page).click();
+  await expect(button(page, 'Complete delivery')).toBeEnabled();
+  const { y, height } = await button(page, 'Complete delivery').boundingBox();
+  const device = await page.context().newCDPSession(page);
+  const start = Date.now() / 1000;
+  for (const timestamp of [start, start + 0.15]) {
+    const touchPoints = [{ x: 300, y: y + height / 2 }];
+    await device.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
+    await device.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
+    await expect(sheet(page)).toContainText('This stop is not due until Sun, Jan 10.');
+  }
+  await expectAccessible(page);
+  expect(await itemsOf(market.buyer, '/invoices')).toEqual([]);
+
+  await button(page, 'Yes, complete').click();
+  await button(screen(page), /INV-2027-0001/).click();
+  await button(page, 'Void invoice').click();
+  await sheet(page).getByLabel('Reason').fill('Wrong stop');
+  await button(sheet(page), 'Void invoice').click();
+  await button(page, 'Put it back on the round').click();
+  await expect(toast(page)).toContainText('Order 1001 is still to deliver.');
+  await page.goto(path);
+  await expect(stopRows(page)).toContainText('Ready');
+});

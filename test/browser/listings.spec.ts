@@ -4,7 +4,17 @@ import { inboxOf, itemsOf } from '../support/market';
 import { OPERATOR_EMAIL } from '../support/parts';
 import { startServer } from '../support/server';
 import { DESKTOP, field, fillIn, listingRow, tabTo } from './support/desk';
-import { button, cached, card, heading, screen, sheet, toast, wake } from './support/screens';
+import {
+  button,
+  cached,
+  card,
+  heading,
+  loseNextAnswer,
+  screen,
+  sheet,
+  toast,
+  wake,
+} from './support/screens';
 import { expect, expectAccessible, test } from './support/test';
 
 test('Check 2: on its first day a market adds a harvester, vets them and publishes, and a buyer sees the countdown', async ({
@@ -237,4 +247,67 @@ test('a listing is postponed, closed early and withdrawn, each time saying first
   await page.route('**/api/**', (route) => route.abort());
   await listingRow(page, 'Lingcod').click();
   await expect(screen(page)).toContainText(/Offline, last updated.*2 of 100 kg ordered/);
+});
+
+test('a form whose answer is lost adds one record, with what was typed last', async ({
+  market,
+  openWindow,
+  lookout,
+}) => {
+  lookout.allowOutage();
+  const { id } = await market.publish();
+  const page = await openWindow(market.operator, { path: `/listings/${id}/again` });
+  await expect(field(page, 'Harvest day')).toHaveValue('Sat, Jan 16');
+  await loseNextAnswer(page, '/listings');
+  await button(page, 'Publish').click();
+  await expect(toast(page)).toContainText("We can't reach Tidecall.");
+  await field(page, 'Price per kg').fill('32');
+  await button(page, 'Publish').click();
+  await expect(page.getByTestId('listing-row')).toHaveText([/\$32\.00/]);
+
+  await page.goto('/harvesters/new');
+  await fillIn(page, { 'Public name': 'Tern', 'Vessel or site': 'Tern', 'Licence number': 'K-1' });
+  await loseNextAnswer(page, '/harvesters');
+  await button(page, 'Add harvester').click();
+  await expect(toast(page)).toContainText("We can't reach Tidecall.");
+  await button(page, 'Add harvester').click();
+  await expect(toast(page)).toContainText('Tern is added.');
+  expect(await itemsOf(market.operator, '/harvesters')).toHaveLength(2);
+});
+
+test('a bad date is brought into view, and a reload asks before it loses the form', async ({
+  market,
+  openWindow,
+}) => {
+  const { id } = await market.publish();
+  const page = await openWindow(market.operator, { path: `/listings/${id}/edit` });
+  await fillIn(page, { 'Harvest day': 'someday', Form: 'Whole' });
+  await button(page, 'Save changes').click();
+  await expect(field(page, 'Harvest day')).toBeFocused();
+
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  expect((await asked).type()).toBe('beforeunload');
+  await (await asked).dismiss();
+  await expect(field(page, 'Form')).toHaveValue('Whole');
+});
+
+test("clearing a harvester's address warns first, and no sheet then promises to tell them", async ({
+  market,
+  openWindow,
+}) => {
+  const { id, harvesterId, harvesterName } = await market.publish();
+  const page = await openWindow(market.operator, { path: `/harvesters/${harvesterId}` });
+  await expect(field(page, 'E-mail (optional)')).not.toBeEmpty();
+  await expect(screen(page)).not.toContainText('takes the harvester role');
+  await field(page, 'E-mail (optional)').clear();
+  await expect(screen(page)).toContainText('Saving this takes the harvester role from');
+  await button(page, 'Save changes').click();
+  await expect(field(page, 'E-mail (optional)')).toBeHidden();
+
+  await page.goto(`/listings/${id}`);
+  await button(page, /^Withdraw/).click();
+  await expect(sheet(page)).toContainText(
+    `We cannot reach ${harvesterName}, so tell them yourself.`,
+  );
 });

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Order } from '@tidecall/domain/schemas/orders';
 import { itemsOf } from '../support/market';
 import {
   addToCart,
@@ -5,6 +7,7 @@ import {
   cached,
   card,
   heading,
+  loseNextAnswer,
   screen,
   sheet,
   speciesShown,
@@ -132,9 +135,7 @@ test('an order whose answer is lost is not placed twice', async ({
   const page = await openWindow(market.buyer);
   await addToCart(page, 'Sablefish', '4');
   await tab(page, 'Cart').click();
-  await page.route('**/api/orders', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await loseNextAnswer(page, '/orders');
   await button(page, 'Place order').click();
   await expect(screen(page)).toContainText('your order may have gone through');
 
@@ -142,6 +143,87 @@ test('an order whose answer is lost is not placed twice', async ({
   await button(page, 'Place order').click();
   await expect(screen(page)).toContainText('4 kg ordered');
   expect(await itemsOf(market.buyer, '/orders')).toHaveLength(1);
+});
+
+test('a cart that grew after a lost answer keeps only what was not ordered', async ({
+  market,
+  openWindow,
+  lookout,
+  allowRefusal,
+}) => {
+  lookout.allowOutage();
+  allowRefusal(409, '/orders');
+  for (const terms of [{}, CRAB]) await market.publish(terms);
+  const page = await openWindow(market.buyer);
+  await addToCart(page, 'Sablefish', '4');
+  await tab(page, 'Cart').click();
+  await loseNextAnswer(page, '/orders');
+  await button(page, 'Place order').click();
+  await expect(screen(page)).toContainText('your order may have gone through');
+
+  await tab(page, 'Availability').click();
+  await addToCart(page, 'Dungeness crab', '2');
+  await tab(page, 'Cart, 2').click();
+  await button(page, 'Place order').click();
+  await expect(toast(page)).toContainText('Your earlier try went through');
+  await expect(screen(page)).toContainText('4 kg ordered');
+  await button(page, 'Back').click();
+  await button(page, 'Place order').click();
+  await expect(screen(page)).toContainText('2 lb ordered');
+  expect(await itemsOf(market.buyer, '/orders')).toMatchObject([
+    { lines: [{ species: 'Dungeness crab' }] },
+    { lines: [{ species: 'Sablefish' }] },
+  ]);
+});
+
+test('an order in doubt that has since been cancelled is placed anew', async ({
+  market,
+  openWindow,
+  lookout,
+}) => {
+  lookout.allowOutage();
+  await market.publish();
+  const page = await openWindow(market.buyer);
+  await addToCart(page, 'Sablefish', '4');
+  await tab(page, 'Cart').click();
+  await loseNextAnswer(page, '/orders');
+  await button(page, 'Place order').click();
+  await expect(screen(page)).toContainText('your order may have gone through');
+  const [lost] = await itemsOf<Order>(market.buyer, '/orders');
+  await market.buyer.post(`/orders/${lost.id}/cancel`);
+
+  await button(page, 'Place order').click();
+  await expect(toast(page)).toContainText('Order placed.');
+  expect(await itemsOf(market.buyer, '/orders')).toMatchObject([
+    { status: 'submitted' },
+    { status: 'cancelled' },
+  ]);
+});
+
+test('the second half of a double tap presses nothing that slid under the finger', async ({
+  market,
+  openWindow,
+}) => {
+  for (const terms of [{}, CRAB]) await market.publish(terms);
+  const page = await openWindow(market.buyer);
+  await button(page, 'Add Sablefish').dblclick({ delay: 30 });
+  await button(page, /^Add · /).dblclick({ delay: 30 });
+  await addToCart(page, 'Dungeness crab', '2');
+  await tab(page, 'Cart, 2').click();
+  await button(page, 'Remove Sablefish').dblclick({ delay: 30 });
+  await button(page, 'More Dungeness crab').dblclick({ delay: 30 });
+  await expect(page.getByLabel('Quantity of Dungeness crab')).toHaveValue('6 lb');
+});
+
+test('a slow connection comes back online', async ({ market, openWindow }) => {
+  const page = await openWindow(market.buyer);
+  await expect(screen(page)).toContainText('No availability published');
+  await page.context().setOffline(true);
+  await expect(screen(page)).toContainText('Offline');
+  await page.route('**/api/**', (route) => sleep(3500).then(() => route.continue()));
+  await page.context().setOffline(false);
+  await expect(screen(page)).not.toContainText('Offline');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('Check 11: offline, the last list shows under the banner and Place order is disabled', async ({

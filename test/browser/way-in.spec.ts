@@ -11,6 +11,8 @@ import {
 } from './support/screens';
 import { expect, expectAccessible, test } from './support/test';
 
+test.use({ serverOptions: { env: { SELLER_PHONE: '604-555-0100' } } });
+
 test('Check 1: a new buyer sets up a Whistler restaurant, and Availability opens empty', async ({
   market,
   openWindow,

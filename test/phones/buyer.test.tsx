@@ -7,7 +7,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { TEST_CARDS } from '../../dev/processor/payment';
 import { files } from './support/file-system';
-import { onDisk, openApp, press, setAppState } from './support/phone';
+import { onDisk, openApp, press, setAppState, tap } from './support/phone';
 
 const WHOLE_PDF = /^%PDF-.*%%EOF\s*$/s;
 
@@ -54,7 +54,7 @@ test("a buyer pays in the phone's browser, saves the receipt, and prints and sha
   );
   expect(shareAsync).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
 
-  fireEvent.press(screen.getAllByLabelText(/^Traceability card/)[0]);
+  tap(screen.getAllByLabelText(/^Traceability card/)[0]);
   await press('button', 'Print');
   await waitFor(() => expect(printAsync).toHaveBeenCalled());
   const [{ uri }] = printAsync.mock.lastCall;

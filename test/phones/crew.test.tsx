@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { onDisk, openApp, press, setAppState } from './support/phone';
+import { onDisk, openApp, press, setAppState, tap } from './support/phone';
 
 const ancestorsOf = (element) => (element ? [element, ...ancestorsOf(element.parent)] : []);
 const stylesAround = (element) =>
@@ -31,12 +31,12 @@ test("a harvester's day uses the phone's notch, back button, picker, keyboard, n
     expect.objectContaining({ paddingBottom: 34 }),
   );
 
-  fireEvent.press((await screen.findAllByRole('button', { name: 'I have less' }))[0]);
+  tap((await screen.findAllByRole('button', { name: 'I have less' }))[0]);
   await screen.findByText('How much can you bring?');
   expect(onBack.mock.lastCall[1]()).toBe(true);
   await press('button', 'Close How much can you bring?');
 
-  fireEvent.press(screen.getAllByRole('button', { name: 'Record catch' })[0]);
+  tap(screen.getAllByRole('button', { name: 'Record catch' })[0]);
   const save = await screen.findByRole('button', { name: 'Save catch' });
   const page = ancestorsOf(save).find(({ props }) => props.role === 'main');
   const layout = { x: 0, y: 0, width: 390, height: 844 };
@@ -47,7 +47,7 @@ test("a harvester's day uses the phone's notch, back button, picker, keyboard, n
   await waitFor(() => expect(stylesAround(save)).toContainEqual({ paddingBottom: 300 }));
 
   await pickTime('2027-01-04T13:40:00Z');
-  fireEvent.press(save);
+  tap(save);
   expect(await screen.findByText(/6:40 am/)).toBeOnTheScreen();
 
   const [onNetwork] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
@@ -63,7 +63,7 @@ test("a harvester's day uses the phone's notch, back button, picker, keyboard, n
   await press('tab', 'Settings');
   await press('button', 'Sign out');
   await screen.findByText('Stay');
-  fireEvent.press(screen.getAllByText('Sign out').at(-1));
+  tap(screen.getAllByText('Sign out').at(-1));
   await screen.findByRole('button', { name: 'Send code' });
   expect(await SecureStore.getItemAsync('tidecall.token')).toBeNull();
   await waitFor(async () => expect(await onDisk()).not.toContain('Grey Heron'));

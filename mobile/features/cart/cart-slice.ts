@@ -14,7 +14,8 @@ interface Cart {
   lines: CartLine[];
   /**
    * The idempotency key of a checkout that was sent and has had no answer. It outlives edits and
-   * restarts, so that an order which did get through is never placed a second time.
+   * restarts, so that an order which did get through is never placed a second time. A cart that is
+   * emptied starts afresh.
    */
   unanswered: { key: string; edited: boolean } | null;
 }
@@ -33,7 +34,8 @@ export const cartSlice = createSlice({
     },
     linesRemoved(cart, { payload: listingIds }: PayloadAction<string[]>) {
       cart.lines = cart.lines.filter(({ listing }) => !listingIds.includes(listing.id));
-      if (cart.unanswered) cart.unanswered.edited = true;
+      if (cart.lines.length === 0) cart.unanswered = null;
+      else if (cart.unanswered) cart.unanswered.edited = true;
     },
     checkoutSent(cart, { payload: key }: PayloadAction<string>) {
       cart.unanswered = { key, edited: false };

@@ -26,10 +26,15 @@ const deliveriesApi = api.injectEndpoints({
       query: (data) => ({ url: '/deliveries', method: 'POST', data }),
       invalidatesTags: ['Order', 'Invoice', 'Request'],
     }),
+    undoDelivery: build.mutation<unknown, string>({
+      query: (id) => ({ url: recordUrl('/orders', id, 'undo-delivery'), method: 'POST' }),
+      invalidatesTags: ['Order', 'Request'],
+    }),
   }),
 });
 
-export const { useRoundQuery, useStopQuery, useRecordDeliveryMutation } = deliveriesApi;
+export const { useRoundQuery, useStopQuery, useRecordDeliveryMutation, useUndoDeliveryMutation } =
+  deliveriesApi;
 export const useListedStops = deliveriesApi.endpoints.round.useQueryState;
 
 /** Shows deliveries on their stop at once, since the van may lose its signal before the next read. */

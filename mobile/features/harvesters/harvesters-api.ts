@@ -32,8 +32,13 @@ export const {
   useChangeHarvesterMutation,
 } = reads.injectEndpoints({
   endpoints: (build) => ({
-    addHarvester: build.mutation<Harvester, NewHarvester>({
-      query: (data) => ({ url: '/harvesters', method: 'POST', data }),
+    addHarvester: build.mutation<Harvester, NewHarvester & { key: string }>({
+      query: ({ key, ...data }) => ({
+        url: '/harvesters',
+        method: 'POST',
+        data,
+        headers: { 'Idempotency-Key': key },
+      }),
       invalidatesTags: (added) => (added ? ['Harvester', 'Person'] : []),
     }),
     changeHarvester: build.mutation<Harvester, HarvesterChange & { id: string }>({

@@ -1,8 +1,16 @@
+import type { Day } from '@tidecall/domain/calendar';
+import { isOverdue, isOwed } from '@tidecall/domain/invoice-states';
+import type { Invoice } from '@tidecall/domain/schemas/invoices';
 import type { InvoiceView } from './invoices-api';
 
 export interface StateView extends Pick<InvoiceView, 'state'> {
   name: string;
   empty: { title: string; message: string };
+}
+
+export function isInState(invoice: Invoice, state: InvoiceView['state'], today: Day): boolean {
+  if (state === 'unpaid') return isOwed(invoice);
+  return state === 'overdue' ? isOverdue(invoice, today) : invoice.status === state;
 }
 
 export const ALL_INVOICES: StateView = {

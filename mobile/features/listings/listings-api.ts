@@ -34,11 +34,11 @@ export const {
       query: (id) => ({ url: recordUrl('/listings', id, 'orders') }),
       providesTags: ['Listing', 'Request', 'Order', 'Harvester'],
     }),
-    saveListing: build.mutation<Listing, ListingChange & { id?: string }>({
-      query: ({ id, ...data }) =>
+    saveListing: build.mutation<Listing, ListingChange & { id?: string; key?: string }>({
+      query: ({ id, key, ...data }) =>
         id
           ? { url: recordUrl('/listings', id), method: 'PATCH', data }
-          : { url: '/listings', method: 'POST', data },
+          : { url: '/listings', method: 'POST', data, headers: { 'Idempotency-Key': key } },
       invalidatesTags: ['Listing'],
       onQueryStarted: fileListing,
     }),

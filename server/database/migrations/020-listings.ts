@@ -24,6 +24,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('publishedAt', 'text')
     .addColumn('aggregatedAt', 'text')
     .addColumn('plannedCutoffAt', 'text')
+    .addColumn('postponedFrom', 'text')
     // No foreign key: a copy outlives a draft that it was made from.
     .addColumn('copiedFromId', 'text')
     .addColumn('notes', 'text')
@@ -51,5 +52,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .createTable('weeks')
     .addColumn('weekStart', 'text', primary)
     .addColumn('version', 'text', required)
+    .execute();
+
+  await db.schema
+    .createTable('repeatKeys')
+    .addColumn('key', 'text', primary)
+    .addColumn('recordId', 'text', required)
     .execute();
 }

@@ -66,6 +66,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('invoiceId', 'text', idOf('invoices'))
     .addColumn('kind', 'text', required)
     .addColumn('reason', 'text', required)
+    .addColumn('paidAt', 'text')
+    .addColumn('paymentMethod', 'text')
+    .addColumn('paymentRef', 'text')
     .addColumn('createdAt', 'text', required)
     .execute();
   await addIndex(db, 'invoiceCorrections', ['invoiceId', 'id']);

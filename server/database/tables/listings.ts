@@ -10,8 +10,10 @@ export interface ListingRow extends Omit<Listing, 'harvesterName' | 'deliveryDat
   publishedAt: Instant | null;
   /** When it was closed, which a later withdrawal does not undo. */
   aggregatedAt: Instant | null;
-  /** The cutoff that it had until then, which is what a copy takes if it was closed early. */
+  /** The cutoff that it had before it was closed or postponed, which is what a copy takes. */
   plannedCutoffAt: Instant | null;
+  /** The same for the harvest day. */
+  postponedFrom: Day | null;
   copiedFromId: string | null;
 }
 
@@ -19,4 +21,6 @@ export interface ListingTables {
   listings: ListingRow;
   /** `version` changes with anything that the week's list shows. */
   weeks: { weekStart: Day; version: string };
+  /** The listing or harvester that each `Idempotency-Key` has added. */
+  repeatKeys: { key: string; recordId: string };
 }

@@ -10,3 +10,11 @@ export function nothingDelivered({ id, restaurantId, number, deliveryDate }: Ord
     message: `None of order ${number} for ${formatDay(deliveryDate)} could be delivered. You are not charged for it.`,
   };
 }
+
+export function stillToCome({ id, restaurantId, number, deliveryDate }: Order): News {
+  return {
+    ...toBuyerOf({ orderId: id, restaurantId }),
+    subject: `Order ${number} is still to come`,
+    message: `The delivery of order ${number} for ${formatDay(deliveryDate)} was entered by mistake. It is still to come.`,
+  };
+}

@@ -6,10 +6,12 @@ import {
   stopKeySchema,
   stopSchema,
 } from '@tidecall/domain/schemas/deliveries';
+import { orderSchema } from '@tidecall/domain/schemas/orders';
 import type { Context } from '../../context';
-import type { Api } from '../../http/api';
+import { idParams, type Api } from '../../http/api';
 import { readRound, readStop } from './read-stops';
 import { recordDelivery } from './record-delivery';
+import { undoDelivery } from './undo-delivery';
 
 export function deliveryRoutes(api: Api, context: Context): void {
   api.get('/deliveries', {
@@ -36,5 +38,15 @@ export function deliveryRoutes(api: Api, context: Context): void {
       response: { 200: deliverySchema },
     },
     handler: ({ body }) => recordDelivery(context, body),
+  });
+
+  api.post('/orders/:id/undo-delivery', {
+    config: { access: ['operator'] },
+    schema: {
+      summary: 'Put an order with no invoice back on its round, as not yet delivered',
+      params: idParams,
+      response: { 200: orderSchema },
+    },
+    handler: ({ params }) => undoDelivery(context, params.id),
   });
 }

@@ -5,7 +5,8 @@ import {
   unvettingSchema,
 } from '@tidecall/domain/schemas/harvesters';
 import type { Context } from '../../context';
-import { idParams, listOf, type Api } from '../../http/api';
+import { addOnce } from '../../database/add-once';
+import { idParams, listOf, repeatHeaders, type Api } from '../../http/api';
 import { addHarvester } from './add-harvester';
 import { changeHarvester } from './change-harvester';
 import { previewUnvetting } from './preview-unvetting';
@@ -22,8 +23,19 @@ export function harvesterRoutes(api: Api, context: Context): void {
 
   api.post('/harvesters', {
     config: { access: ['operator'] },
-    schema: { summary: 'Add a harvester', body: newHarvesterSchema, response },
-    handler: ({ body }) => addHarvester(context, body),
+    schema: {
+      summary: 'Add a harvester',
+      headers: repeatHeaders,
+      body: newHarvesterSchema,
+      response,
+    },
+    handler: ({ body, headers }) =>
+      addOnce(
+        context,
+        { kind: 'harvester', add: addHarvester, change: changeHarvester },
+        body,
+        headers['idempotency-key'],
+      ),
   });
 
   api.get('/harvesters/:id', {

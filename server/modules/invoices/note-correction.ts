@@ -5,7 +5,7 @@ import type { Tx } from '../../database/transact';
 export async function noteCorrection(
   { db, now }: Tx,
   invoiceId: string,
-  correction: Omit<Correction, 'createdAt'>,
+  correction: Pick<Correction, 'kind' | 'reason'> & Partial<Correction>,
 ): Promise<void> {
   await db
     .insertInto('invoiceCorrections')

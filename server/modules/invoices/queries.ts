@@ -23,7 +23,7 @@ export async function toInvoices({ db }: Context, rows: InvoiceRow[]): Promise<I
     .execute();
   const corrections = await db
     .selectFrom('invoiceCorrections')
-    .select(['invoiceId', 'kind', 'reason', 'createdAt'])
+    .selectAll()
     .where('invoiceId', 'in', ids)
     .orderBy('invoiceId')
     .orderBy('id')
@@ -50,7 +50,7 @@ export async function toInvoices({ db }: Context, rows: InvoiceRow[]): Promise<I
       deliveredQty: fromThousandths(line.deliveredQty),
       amount: Number(line.amount),
     })),
-    corrections: (correctionsOf.get(row.id) ?? []).map(({ invoiceId, ...rest }) => rest),
+    corrections: (correctionsOf.get(row.id) ?? []).map(({ id, invoiceId, ...rest }) => rest),
     lastAttempt: attemptOf.get(row.id) ?? null,
   }));
 }

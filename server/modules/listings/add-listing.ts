@@ -1,5 +1,5 @@
 import { defaultCutoff } from '@tidecall/domain/calendar';
-import { publishFault, termsFault } from '@tidecall/domain/listing-rules';
+import { saveFault } from '@tidecall/domain/listing-rules';
 import type { Listing, NewListing } from '@tidecall/domain/schemas/listings';
 import type { Context } from '../../context';
 import { newId, toInstant } from '../../database/columns';
@@ -16,8 +16,7 @@ export function addListing(context: Context, listing: NewListing): Promise<Listi
   return transact(context, async (tx) => {
     const { vetted } = await getHarvester(tx, terms.harvesterId);
     const publishedAt = terms.status === 'published' ? toInstant(tx.now) : null;
-    checkTerms(termsFault(terms));
-    if (publishedAt) checkTerms(publishFault(terms, vetted, tx.now));
+    checkTerms(saveFault(terms, { vetted, now: tx.now }));
 
     const row = { ...termColumns(terms), id: newId(), reservedQty: 0, publishedAt };
     await tx.db.insertInto('listings').values(row).execute();

@@ -1,12 +1,5 @@
 import { defaultCutoff } from '@tidecall/domain/calendar';
-import {
-  changeFault,
-  cutoffOnMove,
-  publishFault,
-  termsFault,
-  type ListingTerms,
-} from '@tidecall/domain/listing-rules';
-import { isClosed } from '@tidecall/domain/ordering';
+import { cutoffOnMove, saveFault, type ListingTerms } from '@tidecall/domain/listing-rules';
 import type { Listing, ListingChange } from '@tidecall/domain/schemas/listings';
 import type { Context } from '../../context';
 import { toInstant } from '../../database/columns';
@@ -32,17 +25,18 @@ export function changeListing(
     const listing = await getListing(tx, id);
     const terms = changedTerms(listing, change);
     const { vetted } = await getHarvester(tx, terms.harvesterId);
-    checkTerms(changeFault(listing, terms, tx.now) ?? termsFault(terms));
-    const stillOpen = listing.status === 'draft' || !isClosed(listing, tx.now);
-    if (terms.status === 'published' && stillOpen) {
-      checkTerms(publishFault(terms, vetted, tx.now));
-    }
+    checkTerms(saveFault(terms, { stored: listing, vetted, now: tx.now }));
 
     const columns = termColumns(terms);
     const publishedAt = terms.status === 'published' ? toInstant(tx.now) : null;
+    const replanned = terms.harvestDay !== listing.harvestDay;
     await tx.db
       .updateTable('listings')
-      .set(terms.status === listing.status ? columns : { ...columns, publishedAt })
+      .set({
+        ...columns,
+        ...(terms.status !== listing.status && { publishedAt }),
+        ...(replanned && { postponedFrom: null, plannedCutoffAt: null }),
+      })
       .where('id', '=', id)
       .execute();
     await touchWeeks(tx, [listing, columns]);

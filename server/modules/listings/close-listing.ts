@@ -12,12 +12,12 @@ export async function aggregate(tx: Tx, listing: Listing): Promise<void> {
   const cutoffAt = toInstant(Math.min(Date.parse(listing.cutoffAt), tx.now));
   await tx.db
     .updateTable('listings')
-    .set({
+    .set(({ fn }) => ({
       status: 'closed',
       cutoffAt,
-      plannedCutoffAt: listing.cutoffAt,
+      plannedCutoffAt: fn.coalesce('plannedCutoffAt', 'cutoffAt'),
       aggregatedAt: toInstant(tx.now),
-    })
+    }))
     .where('id', '=', listing.id)
     .execute();
   await requestHarvest(tx, listing);

@@ -10,18 +10,20 @@ import { checkWeekSize } from './terms';
 import { touchWeeks } from './touch-weeks';
 
 function draftOneWeekOn(source: ListingRow): ListingRow {
+  const harvestDay = addDays(source.postponedFrom ?? source.harvestDay, 7);
   return {
     ...source,
     id: newId(),
     copiedFromId: source.id,
-    weekStart: addDays(source.weekStart, 7),
-    harvestDay: addDays(source.harvestDay, 7),
+    weekStart: weekOf(harvestDay),
+    harvestDay,
     cutoffAt: toInstant(Date.parse(source.plannedCutoffAt ?? source.cutoffAt) + 7 * DAY),
     status: 'draft',
     reservedQty: 0,
     publishedAt: null,
     aggregatedAt: null,
     plannedCutoffAt: null,
+    postponedFrom: null,
   };
 }
 
@@ -29,14 +31,18 @@ function offerOf({ harvesterId, harvestDay, unit, species, form }: ListingRow): 
   return [harvesterId, harvestDay, unit, ...plainWords(`${species} ${form}`)].join(' ');
 }
 
-/** Fills the day's week with drafts of the week before, less what the week already has. */
+/** Fills the day's week with drafts of the week before as it was planned, less what the week already has. */
 export function copyLastWeek(context: Context, day: Day): Promise<WeekCopy> {
   const weekStart = weekOf(day);
+  const lastWeek = addDays(weekStart, -7);
 
   return transact(context, async (tx) => {
     const standing = tx.db.selectFrom('listings').selectAll().where('status', '!=', 'withdrawn');
     const sources = await standing
-      .where('weekStart', '=', addDays(weekStart, -7))
+      .where('weekStart', '>=', lastWeek)
+      .where((eb) =>
+        eb.between(eb.fn.coalesce('postponedFrom', 'harvestDay'), lastWeek, addDays(lastWeek, 6)),
+      )
       .orderBy('id')
       .execute();
     const typedIn = await standing

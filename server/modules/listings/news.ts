@@ -48,12 +48,13 @@ export function linePostponed(
   order: Pick<Order, 'id' | 'number'>,
 ): News {
   const [was, day] = [formatDay(before.deliveryDate), formatDay(deliveryDate)];
-  const moved = `The ${species} harvest is postponed, so its delivery moves from ${was} to ${day}.`;
+  const how = deliveryDate > before.deliveryDate ? 'postponed' : 'brought forward';
+  const moved = `The ${species} harvest is ${how}, so its delivery moves from ${was} to ${day}.`;
   const split = `It is now order ${order.number}, at the same price. The rest of order ${line.orderNumber} keeps its day.`;
   const confirmed = line.confirmedQty === null ? 'Not yet' : formatQty(line.confirmedQty, unit);
   return {
     ...toBuyerOf({ ...line, orderId: order.id }),
-    subject: `Order ${line.orderNumber}: ${species} postponed to ${day}`,
+    subject: `Order ${line.orderNumber}: ${species} ${how} to ${day}`,
     message: line.sharesOrder ? `${moved} ${split}` : moved,
     facts: [
       { label: 'Ordered', value: formatQty(line.requestedQty, unit) },
@@ -69,9 +70,10 @@ export function harvestPostponed(
   request: HarvestRequest | undefined,
 ): News {
   const day = formatDay(listing.harvestDay);
+  const how = listing.harvestDay > before.harvestDay ? 'Postponed' : 'Brought forward';
   return {
     ...toHarvesterOf(listing, request),
-    subject: `Postponed: ${listing.species} to ${day}`,
+    subject: `${how}: ${listing.species} to ${day}`,
     message: `The market has moved your ${listing.species} harvest from ${formatDay(before.harvestDay)} to ${day}.`,
   };
 }

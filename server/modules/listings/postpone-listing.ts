@@ -17,7 +17,7 @@ import { readListingLines } from '../orders/listing-lines';
 import { rescheduleLine } from '../orders/reschedule-line';
 import { settleOrders } from '../orders/settle-orders';
 import { harvestPostponed, linePostponed } from './news';
-import { getListing } from './queries';
+import { getListing, getPlan } from './queries';
 import { checkWeekSize } from './terms';
 import { touchWeeks } from './touch-weeks';
 import { isHarvested } from './withdraw-listing';
@@ -48,12 +48,22 @@ export function postponeListing(
     const { vetted } = await getHarvester(tx, before.harvesterId);
     checkState(postponeBar(before, { harvested: await isHarvested(tx, id), vetted }));
     if (harvestDay === before.harvestDay) return before;
-    checkField('harvestDay', postponedDayProblem(before, harvestDay, dayOf(tx.now)));
+    const plan = await getPlan(tx, id);
+    checkField(
+      'harvestDay',
+      postponedDayProblem({ ...before, ...plan }, harvestDay, dayOf(tx.now)),
+    );
 
-    const cutoffAt = toInstant(cutoffOnPostponing(before, harvestDay, tx.now));
+    const plannedDay = plan.postponedFrom ?? before.harvestDay;
     await tx.db
       .updateTable('listings')
-      .set({ harvestDay, cutoffAt, weekStart: weekOf(harvestDay) })
+      .set({
+        harvestDay,
+        weekStart: weekOf(harvestDay),
+        cutoffAt: toInstant(cutoffOnPostponing(before, harvestDay, tx.now)),
+        postponedFrom: harvestDay === plannedDay ? null : plannedDay,
+        plannedCutoffAt: plan.plannedCutoffAt ?? before.cutoffAt,
+      })
       .where('id', '=', id)
       .execute();
     const listing = await getListing(tx, id);

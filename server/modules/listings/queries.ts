@@ -22,7 +22,8 @@ export function selectListings(
 }
 
 export function toListing(stored: Row): Listing {
-  const { publishedAt, aggregatedAt, plannedCutoffAt, copiedFromId, ...row } = stored;
+  const { publishedAt, aggregatedAt, plannedCutoffAt, postponedFrom, copiedFromId, ...row } =
+    stored;
   return {
     ...row,
     increment: fromThousandths(row.increment),
@@ -48,4 +49,16 @@ export async function getListing(context: Context, id: string): Promise<Listing>
   const [listing] = await findListings(context, (eb) => eb('listings.id', '=', id));
   if (!listing) throw notFound('listing');
   return listing;
+}
+
+/** How a listing stood before the weather or an early close changed it. */
+export function getPlan(
+  { db }: Context,
+  id: string,
+): Promise<Pick<ListingRow, 'plannedCutoffAt' | 'postponedFrom'>> {
+  return db
+    .selectFrom('listings')
+    .select(['plannedCutoffAt', 'postponedFrom'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
 }

@@ -10,7 +10,8 @@ import {
 } from '@tidecall/domain/schemas/listings';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { done, doneSchema, idParams, listOf, type Api } from '../../http/api';
+import { addOnce } from '../../database/add-once';
+import { done, doneSchema, idParams, listOf, repeatHeaders, type Api } from '../../http/api';
 import { sendPrepared } from '../../http/prepared-json';
 import { addListing } from './add-listing';
 import { changeListing } from './change-listing';
@@ -54,8 +55,14 @@ export function listingRoutes(api: Api, context: Context): void {
 
   api.post('/listings', {
     config: { access: ['operator'] },
-    schema: { summary: 'Add a listing', body: newListingSchema, response },
-    handler: ({ body }) => addListing(context, body),
+    schema: { summary: 'Add a listing', headers: repeatHeaders, body: newListingSchema, response },
+    handler: ({ body, headers }) =>
+      addOnce(
+        context,
+        { kind: 'listing', add: addListing, change: changeListing },
+        body,
+        headers['idempotency-key'],
+      ),
   });
 
   api.get('/listings/:id', {
@@ -89,7 +96,8 @@ export function listingRoutes(api: Api, context: Context): void {
   api.post('/listings/:id/postpone', {
     config: { access: ['operator'] },
     schema: {
-      summary: 'Move a harvest and its orders to a later day, and tell those affected',
+      summary:
+        'Move a harvest and its orders to a later day or back again, and tell those affected',
       params: idParams,
       body: postponementSchema,
       response,

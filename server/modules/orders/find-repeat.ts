@@ -28,11 +28,18 @@ export async function findRepeat(
     .executeTakeFirst();
   if (!first) return undefined;
 
-  if (first.cartHash !== cartHash) {
-    throw new Refusal(
-      'conflict',
-      'This checkout was already placed, with a different cart. Check your orders.',
-    );
-  }
-  return findOrders(context, (eb) => eb.and({ restaurantId, checkoutKey }));
+  const orders = await findOrders(context, (eb) => eb.and({ restaurantId, checkoutKey }));
+  if (first.cartHash === cartHash) return orders;
+
+  const standing = orders.filter(({ status }) => status !== 'cancelled');
+  throw new Refusal(
+    'conflict',
+    'Your earlier try went through, with a different cart. Your changes since are not ordered.',
+    {
+      orderIds: standing.map(({ id }) => id),
+      lines: standing.flatMap(({ number, lines }) =>
+        lines.map(({ listingId }) => ({ listingId, message: `This is on order ${number}.` })),
+      ),
+    },
+  );
 }

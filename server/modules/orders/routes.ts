@@ -1,18 +1,11 @@
 import { checkoutSchema, orderQuerySchema, orderSchema } from '@tidecall/domain/schemas/orders';
 import { pageOf } from '@tidecall/domain/schemas/pages';
-import { z } from 'zod';
 import type { Context } from '../../context';
-import { idParams, listOf, type Api } from '../../http/api';
+import { idParams, listOf, repeatHeaders, type Api } from '../../http/api';
 import { cancelOrder } from './cancel-order';
 import { listOrders } from './list-orders';
 import { placeOrders } from './place-orders';
 import { readOrder } from './read-order';
-
-const KEY_HINT = 'An Idempotency-Key has 1 to 255 characters.';
-
-const checkoutHeaders = z.looseObject({
-  'idempotency-key': z.string().min(1, KEY_HINT).max(255, KEY_HINT).optional(),
-});
 
 export function orderRoutes(api: Api, context: Context): void {
   const response = { 200: orderSchema };
@@ -21,7 +14,7 @@ export function orderRoutes(api: Api, context: Context): void {
     config: { access: ['buyer'] },
     schema: {
       summary: 'Place a cart, as one order for each delivery day',
-      headers: checkoutHeaders,
+      headers: repeatHeaders,
       body: checkoutSchema,
       response: { 200: listOf(orderSchema) },
     },

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { groupBy } from '@tidecall/domain/group-by';
-import { statusFromLines } from '@tidecall/domain/order-states';
+import { isUnfilled, statusFromLines } from '@tidecall/domain/order-states';
 import type { OrderStatus } from '@tidecall/domain/schemas/orders';
 import { batches } from '../../database/batches';
 import type { Tx } from '../../database/transact';
@@ -25,7 +25,10 @@ async function settleBatch({ db, now }: Tx, ids: string[]): Promise<[string, Ord
     const lines = linesOf.get(id) ?? [];
     const cutOff = lines.some((line) => line.listingStatus === 'closed');
     const status = statusFromLines({ status: before.status, lines }, cutOff);
-    return { id, before, after: stateColumns(before, lines, status, now) };
+    // "Not filled" dates from the news that emptied the order, whatever was confirmed before.
+    const emptied = before.upcoming && isUnfilled({ status, lines });
+    const timeline = emptied ? { ...before, confirmedAt: null } : before;
+    return { id, before, after: stateColumns(timeline, lines, status, now) };
   });
 
   // Most orders on a listing move alike, so a cutoff writes them in one statement.

@@ -55,6 +55,17 @@ export async function wake(page: Page): Promise<void> {
   });
 }
 
+/** The next POST to this path reaches the server, and its answer never comes back. */
+export async function loseNextAnswer(page: Page, path: string): Promise<void> {
+  let lost = false;
+  await page.route(`**/api${path}`, async (route) => {
+    if (lost || route.request().method() !== 'POST') return route.continue();
+    lost = true;
+    await route.fetch();
+    return route.abort();
+  });
+}
+
 /** Waits until the offline cache on disk holds this text. */
 export async function cached(page: Page, text: string): Promise<void> {
   await page.waitForFunction(

@@ -35,8 +35,10 @@ export async function openApp(role: Role, location = '/'): Promise<void> {
   render(<ExpoRoot context={routes} location={location} />);
 }
 
+export const tap = (element): void => fireEvent.press(element, { nativeEvent: {} });
+
 export async function press(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  tap(await screen.findByRole(role, { name }));
 }
 
 /** Everything that the app keeps outside the keychain. */

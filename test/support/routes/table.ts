@@ -106,6 +106,7 @@ export function routeTable(records: Records): Record<string, Row> {
     'GET /deliveries': { who: [OPERATOR], day },
     'GET /deliveries/:day/:restaurantId': { who: [OPERATOR], day, restaurantId },
     'POST /deliveries': { who: [OPERATOR], orderId: caught.id, lines },
+    'POST /orders/:id/undo-delivery': { who: [OPERATOR], id: caught.id },
 
     'GET /invoices': { who: [BUYERS, OPERATOR], restaurantId, state: 'unpaid' },
     'GET /invoices/balance': { who: [BUYERS, OPERATOR], restaurantId },

@@ -37,25 +37,36 @@ export function useCheckout(lines: readonly ReviewedLine[]): Checkout {
     unitPrice: line.listing.pricePerUnit,
   }));
 
+  const showPlaced = ([first, ...others]: string[], placed: { listingId: string }[]): void => {
+    router.navigate(`/order/${first}${others.length ? `?with=${others.join()}` : ''}`);
+    dispatch(linesRemoved(placed.map(({ listingId }) => listingId)));
+  };
+
   const place = async (): Promise<void> => {
     // From the store and not this render, so that two taps in one frame share a key.
     const key = dispatch((_, getState) => selectUnanswered(getState())?.key ?? nanoid());
     dispatch(checkoutSent(key));
-    const result = await placeOrders({ key, lines: asked });
-    if (!result.data) {
-      if (isFailure(result.error) && ['invalid', 'conflict'].includes(result.error.code ?? ''))
-        dispatch(checkoutAnswered());
+    const { data, error: failure } = await placeOrders({ key, lines: asked });
+    if (!data) {
+      if (!isFailure(failure) || !['invalid', 'conflict'].includes(failure.code ?? '')) return;
+      dispatch(checkoutAnswered());
+      // An earlier try got through, so what it ordered must not be sent again under a new key.
+      if (failure.orderIds?.length) showPlaced(failure.orderIds, failure.lines ?? []);
       return;
     }
-    const [first, ...others] = result.data.items.map(({ id }) => id);
+    dispatch(checkoutAnswered());
+    const { items } = data;
+    // An earlier try got through and has been cancelled since, so this tap asks for a new order.
+    if (items.every(({ status }) => status === 'cancelled')) return place();
     toast.success(
-      others.length
-        ? `${others.length + 1} orders placed, one for each delivery day.`
+      items.length > 1
+        ? `${items.length} orders placed, one for each delivery day.`
         : 'Order placed.',
     );
-    router.navigate(`/order/${first}${others.length ? `?with=${others.join()}` : ''}`);
-    dispatch(checkoutAnswered());
-    dispatch(linesRemoved(asked.map(({ listingId }) => listingId)));
+    showPlaced(
+      items.map(({ id }) => id),
+      asked,
+    );
   };
 
   // Its own order may be why stock is short now, so an unchanged cart can always be sent again.

@@ -3,8 +3,11 @@ import type { HarvestRequest } from '@tidecall/domain/schemas/harvest';
 import { countOf } from '@tidecall/domain/words';
 import { useMarkReadMutation } from '@/features/notices/notices-api';
 import { tapFeedback } from '@/services/haptics';
+import { isFailure } from '@/services/http';
 import { toast } from '@/services/toast';
 import { useAnswerRequestMutation } from '../harvest-api';
+
+const IN_DOUBT = "We didn't hear back, so your answer may not have arrived. Send it again.";
 
 interface Answering {
   /** Says whether the answer got through. */
@@ -25,5 +28,6 @@ export function useAnswer({ id, unit, species, restaurantCount }: HarvestRequest
     void markRead({ record: { type: 'request', id } });
     return true;
   };
-  return { send, busy: isLoading, failure: error?.message };
+  const failure = isFailure(error) && error.status === null ? IN_DOUBT : error?.message;
+  return { send, busy: isLoading, failure };
 }

@@ -5,7 +5,6 @@ import { memo, useDeferredValue, useLayoutEffect, useMemo, useRef, type ReactNod
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { List, type ListRef } from '@/components/list';
-import { Scene } from '@/components/scene';
 import { TallSlab } from '@/components/slab';
 import { SHADOW, SPACE, TARGET } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
@@ -20,9 +19,11 @@ import { inCategory, matchListings } from '../../match-listings';
 import { sortListings } from '../../sort-listings';
 import { ChosenFilters, FilterChips } from './filter-chips';
 import { ListingCard } from './listing-card';
+import { NoMatches, type OtherWeek } from './no-matches';
 
 interface Props {
   week: Week;
+  other: OtherWeek;
   filters: Filters;
   /** Stands above the cards. */
   notice: ReactNode;
@@ -51,6 +52,7 @@ export function ListingGrid({ week, filters, settling, ...props }: Props): React
 
 const Cards = memo(function Cards({
   week,
+  other,
   filters,
   notice,
   onChangeFilters,
@@ -101,13 +103,7 @@ const Cards = memo(function Cards({
           </>
         }
         ListEmptyComponent={
-          <Scene
-            picture="net"
-            title="Nothing matches"
-            message="Try another word, or fewer filters."
-          >
-            <Button label="Clear filters" onPress={() => onChangeFilters(NO_FILTERS)} />
-          </Scene>
+          <NoMatches filters={filters} other={other} onClear={() => onChangeFilters(NO_FILTERS)} />
         }
       />
       {arrived > 0 && (

@@ -40,6 +40,12 @@ export function AvailabilityScreen(): ReactNode {
   const isOpen = useIsOpen(shown);
   const otherIsOpen = useIsOpen(other);
   const seeOther = (): void => setChosenWeek(otherStart);
+  const otherItems = other.query.currentData?.items;
+  const otherWeek = {
+    which: onNext ? 'this' : 'next',
+    items: otherItems,
+    onSee: seeOther,
+  } as const;
 
   const filters = { ...chosen, days: chosen.days.filter((day) => weekOf(day) === start) };
   const changeFilters = (change: Partial<Filters>): void =>
@@ -89,6 +95,7 @@ export function AvailabilityScreen(): ReactNode {
           ) : (
             <ListingGrid
               week={week}
+              other={otherWeek}
               filters={filters}
               notice={closedNotice}
               settling={settling}

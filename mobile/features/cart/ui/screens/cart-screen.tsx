@@ -45,6 +45,9 @@ export function CartScreen(): ReactNode {
     );
   }
 
+  const standing = checkout.inDoubt
+    ? 'Your order may have gone through all the same, so look in Orders.'
+    : 'Orders that you have placed stay as they are.';
   const notices = (
     <>
       {checkout.inDoubt && (
@@ -94,7 +97,7 @@ export function CartScreen(): ReactNode {
       {clearing && (
         <ConfirmSheet
           title="Clear your cart?"
-          message={`${countOf(lines.length, 'item')} will be taken out. Orders that you have placed stay as they are.`}
+          message={`${countOf(lines.length, 'item')} will be taken out. ${standing}`}
           keepLabel="Keep it"
           confirmLabel="Clear cart"
           onConfirm={clear}

@@ -32,8 +32,9 @@ export function HandoverBar({
   const { complete, busy, failure } = useHandover(stop, orders);
   const [asking, setAsking] = useState(false);
   const marked = orders.some(({ lines }) => lines.some(({ problem }) => problem));
-  const doubts = orders.flatMap(doubtsAbout);
   const early = stop.day > today ? `This stop is not due until ${formatDay(stop.day)}.` : undefined;
+  const doubts = orders.flatMap(doubtsAbout).concat(early ?? []);
+  const billed = orders.every(isEmptyHanded) ? '' : ', and billed for what you entered';
   const note = online ? { hint: early, error: failure } : { hint: KEPT };
 
   return (
@@ -49,7 +50,7 @@ export function HandoverBar({
         <ConfirmSheet
           kind="primary"
           title="Is this right?"
-          message={`${stop.restaurant.name} will be told at once, and billed for what you entered.`}
+          message={`${stop.restaurant.name} will be told at once${billed}.`}
           keepLabel="Change it"
           confirmLabel="Yes, complete"
           busy={busy}

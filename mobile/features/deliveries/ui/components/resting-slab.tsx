@@ -17,6 +17,7 @@ import { dueWords } from '@/features/invoices/invoice-words';
 import { statusWords } from '@/features/orders/order-words';
 import { useToday } from '@/hooks/use-clock';
 import { lineDetails, lineWords } from '../../stop-words';
+import { UndoDeliveryButton } from './undo-delivery-button';
 
 /** An order with nothing to weigh: it is delivered already, or cannot be yet. */
 export function RestingSlab({ order, invoice }: { order: Order; invoice?: Invoice }): ReactNode {
@@ -63,6 +64,7 @@ export function RestingSlab({ order, invoice }: { order: Order; invoice?: Invoic
             label="Enter the delivery again"
             onPress={() => router.setParams({ again: order.id })}
           />
+          <UndoDeliveryButton order={order} />
         </>
       )}
     </Slab>

@@ -37,7 +37,7 @@ function StopDetails({ stop, again, onRefresh }: Props): ReactNode {
   const gstPercent = useMarketQuery().data?.gstPercent;
   const typed = useStored(selectTypedWeights);
   const weighing = stop.orders
-    .filter((order) => deliveryState(order) === (order.id === again ? 'uninvoiced' : 'ready'))
+    .filter((order) => ['ready', order.id === again && 'uninvoiced'].includes(deliveryState(order)))
     .map((order) => weighOrder(order, typed));
   const door = <DoorSlab restaurant={stop.restaurant} when={formatNearDay(stop.day, today)} />;
 

@@ -8,6 +8,8 @@ import { Fact } from '@/components/fact';
 import { FieldNote } from '@/components/field-note';
 import { Row } from '@/components/layout';
 import { useToday } from '@/hooks/use-clock';
+import { useStored } from '@/store/hooks';
+import { selectCatchDraft } from '../../catch-drafts-slice';
 import { useAnswer } from '../../hooks/use-answer';
 import { useRole } from '../../hooks/use-role';
 import { DeckButton } from './deck-button';
@@ -48,6 +50,7 @@ export function RequestActions({ request, onAnswer }: RequestProps): ReactNode {
   const role = useRole();
   const today = useToday();
   const { id, lotId, lotCode } = request;
+  const unsent = useStored((state) => selectCatchDraft(state, id) !== undefined);
 
   if (lotId && lotCode) {
     return (
@@ -64,17 +67,22 @@ export function RequestActions({ request, onAnswer }: RequestProps): ReactNode {
   if (request.answeredQty === null)
     return <FirstAnswer key={id} request={request} onAnswer={onAnswer} />;
   return (
-    <Row>
-      {!answerBar(request, role) && (
-        <DeckButton kind="secondary" label="Change answer" onPress={() => onAnswer(id)} />
+    <>
+      {unsent && request.awaiting === 'catch' && (
+        <Banner message="Your catch record is not sent yet. Open it and save." />
       )}
-      {request.awaiting === 'catch' && (
-        <DeckButton
-          kind={request.harvestDay <= today ? 'primary' : 'secondary'}
-          label="Record catch"
-          onPress={() => router.navigate(`/request/${id}/catch`)}
-        />
-      )}
-    </Row>
+      <Row>
+        {!answerBar(request, role) && (
+          <DeckButton kind="secondary" label="Change answer" onPress={() => onAnswer(id)} />
+        )}
+        {request.awaiting === 'catch' && (
+          <DeckButton
+            kind={request.harvestDay <= today ? 'primary' : 'secondary'}
+            label="Record catch"
+            onPress={() => router.navigate(`/request/${id}/catch`)}
+          />
+        )}
+      </Row>
+    </>
   );
 }

@@ -10,7 +10,7 @@ import { Screen } from '@/components/screen';
 import { Bone, RowsSkeleton } from '@/components/skeleton';
 import { Slab } from '@/components/slab';
 import { Slabs } from '@/components/slabs';
-import { useLot } from '../../hooks/use-records';
+import { useLot, useRequest } from '../../hooks/use-records';
 import { DeckButton } from '../components/deck-button';
 import { HaulRow } from '../components/haul-row';
 import { ToteLabel } from '../components/tote-label';
@@ -34,6 +34,8 @@ function CatchFacts({ lot }: { lot: Lot }): ReactNode {
 export function CatchScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useLot(id);
+  // So that a correction can be opened out of signal.
+  useRequest(query.currentData?.requestId);
   return (
     <Screen back title="Catch" updatedAt={query.fulfilledTimeStamp}>
       <Loaded

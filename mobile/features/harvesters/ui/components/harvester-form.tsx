@@ -1,10 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { formatContact } from '@tidecall/domain/contact';
-import { newHarvesterSchema, type NewHarvester } from '@tidecall/domain/schemas/harvesters';
+import {
+  newHarvesterSchema,
+  type Harvester,
+  type NewHarvester,
+} from '@tidecall/domain/schemas/harvesters';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { Abreast } from '@/components/abreast';
 import { ActionBar } from '@/components/action-bar';
+import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form';
 import { LeaveGuard } from '@/components/leave-guard';
@@ -16,7 +21,7 @@ import { KEEP_TYPING, useSaving, type Save } from '@/hooks/use-saving';
 import { VettedToggle } from './vetted-toggle';
 
 interface Props {
-  start: Partial<NewHarvester>;
+  start: Partial<Harvester>;
   /** The switch of a harvester on record, in place of the form's own. */
   vetting?: ReactNode;
   /** What the person who asked for the role signs in with. */
@@ -41,6 +46,9 @@ export function HarvesterForm({ start, vetting, account, saveLabel, onSave }: Pr
   const { submit, busy, dirty, saved, offline, error } = useSaving(form, onSave);
   const { field: vetted } = useController({ control: form.control, name: 'vetted' });
   const field = { control: form.control, autoComplete: 'off', onSubmitEditing: submit } as const;
+  const email = useWatch({ control: form.control, name: 'email' });
+  const nextEmail = newHarvesterSchema.shape.email.safeParse(email);
+  const unseats = Boolean(start.userId) && nextEmail.success && nextEmail.data !== start.email;
 
   const contacts = (
     <Slab>
@@ -60,6 +68,11 @@ export function HarvesterForm({ start, vetting, account, saveLabel, onSave }: Pr
           label="Signs in with"
           value={formatContact(account)}
           reason="They asked for the role from this account, so requests go there."
+        />
+      )}
+      {unseats && (
+        <Banner
+          message={`Saving this takes the harvester role from ${start.email ?? 'the person who has it'}.`}
         />
       )}
       <FormField {...field} name="phone" label="Phone (optional)" inputMode="tel" />

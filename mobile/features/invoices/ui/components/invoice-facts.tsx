@@ -1,15 +1,10 @@
-import { dayOf } from '@tidecall/domain/calendar';
-import type { Correction, Invoice } from '@tidecall/domain/schemas/invoices';
+import type { Invoice } from '@tidecall/domain/schemas/invoices';
 import { formatDate, formatDay } from '@tidecall/domain/time-words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Fact } from '@/components/fact';
 import { Slab } from '@/components/slab';
-
-const CORRECTIONS: Record<Correction['kind'], string> = {
-  reversed: 'Payment reversed',
-  settled: 'Wrong charge settled',
-};
+import { correctionWords } from '../../invoice-words';
 
 export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactNode {
   const { seller } = invoice;
@@ -31,13 +26,8 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactNode {
         label={seller.gstNumber ? `Seller · GST no. ${seller.gstNumber}` : 'Seller'}
         value={seller.name}
       />
-      {invoice.corrections.map(({ kind, reason, createdAt }, place) => (
-        <Fact
-          key={place}
-          icon="arrow-undo-outline"
-          label={`${CORRECTIONS[kind]} on ${formatDay(dayOf(Date.parse(createdAt)))}`}
-          value={reason}
-        />
+      {invoice.corrections.map(correctionWords).map(({ title, message }, place) => (
+        <Fact key={place} icon="arrow-undo-outline" label={title} value={message} />
       ))}
     </Slab>
   );

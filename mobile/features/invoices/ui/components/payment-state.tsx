@@ -2,6 +2,7 @@ import { needsSettling } from '@tidecall/domain/invoice-states';
 import type { Invoice } from '@tidecall/domain/schemas/invoices';
 import { asSentence } from '@tidecall/domain/words';
 import type { ReactNode } from 'react';
+import { correctionWords } from '../../invoice-words';
 import { OutcomeSlab } from './outcome-slab';
 import { ReceiptSlab } from './receipt-slab';
 import { VoidSlab } from './void-slab';
@@ -34,7 +35,19 @@ export function PaymentState(props: Props): ReactNode {
     );
   }
   if (status === 'processing') return <WaitingSlab {...props} />;
-  if (lastAttempt?.status !== 'failed') return null;
+  if (lastAttempt?.status !== 'failed') {
+    const correction = invoice.corrections.at(-1);
+    return (
+      correction && (
+        <OutcomeSlab
+          tone="warning"
+          icon="arrow-undo-outline"
+          title="Open again"
+          message={correctionWords(correction).message}
+        />
+      )
+    );
+  }
   return (
     <OutcomeSlab
       tone="bad"

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Fact } from '@/components/fact';
 import { stopPath } from '@/features/deliveries/stop-path';
+import { UndoDeliveryButton } from '@/features/deliveries/ui/components/undo-delivery-button';
 import { useOrder } from '@/features/orders/hooks/use-order';
 import { OutcomeSlab } from './outcome-slab';
 
@@ -16,7 +17,8 @@ export function VoidSlab({
   byOperator: boolean;
 }): ReactNode {
   const { id, orderId, restaurantId, deliveryDate: day, voidReason } = invoice;
-  const { invoiceId: nextId, invoiceNumber: nextNumber } = useOrder(orderId).currentData ?? {};
+  const order = useOrder(orderId).currentData;
+  const { invoiceId: nextId, invoiceNumber: nextNumber } = order ?? {};
   return (
     <OutcomeSlab
       tone="quiet"
@@ -33,10 +35,13 @@ export function VoidSlab({
         />
       ) : (
         byOperator && (
-          <Button
-            label="Enter the delivery again"
-            onPress={() => router.navigate(stopPath({ day, restaurantId }, orderId))}
-          />
+          <>
+            <Button
+              label="Enter the delivery again"
+              onPress={() => router.navigate(stopPath({ day, restaurantId }, orderId))}
+            />
+            {order?.status === 'delivered' && <UndoDeliveryButton order={order} />}
+          </>
         )
       )}
     </OutcomeSlab>

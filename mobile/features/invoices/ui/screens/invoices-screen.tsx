@@ -10,8 +10,9 @@ import { useMarketQuery } from '@/features/session/session-api';
 import { selectStage } from '@/features/session/session-slice';
 import { usePolling, useRefetchOnReturn } from '@/hooks/use-fresh';
 import { useStored } from '@/store/hooks';
+import { useInvoices } from '../../hooks/use-invoices';
 import { ALL_INVOICES, BUYER_VIEWS, OPERATOR_VIEWS } from '../../invoice-views';
-import { useBalanceQuery, useInvoicesInfiniteQuery } from '../../invoices-api';
+import { useBalanceQuery } from '../../invoices-api';
 import { BalanceFigures } from '../components/balance-figures';
 import { InvoiceSlab } from '../components/invoice-slab';
 import { RestaurantFilter } from '../components/restaurant-filter';
@@ -30,9 +31,8 @@ export function InvoicesScreen(): ReactNode {
   const restaurantId = (byOperator && linked.restaurantId) || undefined;
   const [view, setView] = useState(ALL_INVOICES);
 
-  const polling = usePolling();
-  const invoices = useInvoicesInfiniteQuery({ state: view.state, restaurantId }, polling);
-  const balance = useBalanceQuery({ restaurantId }, polling);
+  const invoices = useInvoices({ state: view.state, restaurantId });
+  const balance = useBalanceQuery({ restaurantId }, usePolling());
   const refetch = (): unknown => Promise.all([invoices.refetch(), balance.refetch()]);
   useRefetchOnReturn(refetch);
   // So that an invoice opens knowing how it can be paid.

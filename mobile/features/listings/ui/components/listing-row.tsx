@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
   wideRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.l },
   names: { paddingHorizontal: SPACE.l, paddingTop: SPACE.m },
   species: { flex: 5 },
-  cell: { flex: 3 },
+  cell: { flex: 4 },
   price: { width: 104 },
   status: { width: 88, alignItems: 'flex-start' },
 });

@@ -14,17 +14,27 @@ export interface MoveProps {
   onClose: () => void;
 }
 
-export function whoIsTold({ harvester, restaurantCount }: ListingOrders): string {
-  const buyers = restaurantCount > 0 ? `${countOf(restaurantCount, 'restaurant')} and ` : '';
-  return `${buyers}${harvester.publicName} will be told.`;
+export function whoIsTold({
+  harvester,
+  harvesterReachable,
+  restaurantCount,
+}: ListingOrders): string {
+  const buyers = restaurantCount > 0 ? countOf(restaurantCount, 'restaurant') : '';
+  if (harvesterReachable)
+    return `${buyers && `${buyers} and `}${harvester.publicName} will be told.`;
+  return `${buyers && `${buyers} will be told. `}We cannot reach ${harvester.publicName}, so tell them yourself.`;
 }
 
-export function CloseSheet({ listing, onClose }: MoveProps): ReactNode {
+export function CloseSheet({ listing, orders, onClose }: MoveProps): ReactNode {
   const [move] = useMoveListingMutation();
   const { id, species, reservedQty, unit, harvesterName } = listing;
+  const ordered = `the ${formatQty(reservedQty, unit)} ordered`;
+  const request = orders.harvesterReachable
+    ? `${harvesterName} will be asked for ${ordered}.`
+    : `We cannot reach ${harvesterName}, so ask them yourself for ${ordered}.`;
   const outcome =
     reservedQty > 0
-      ? `${harvesterName} will be asked for the ${formatQty(reservedQty, unit)} ordered, and those orders can no longer be cancelled.`
+      ? `${request} Those orders can no longer be cancelled.`
       : 'It has no orders, so no request will be sent.';
   return (
     <ChangeSheet

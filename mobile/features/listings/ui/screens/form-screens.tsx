@@ -1,4 +1,4 @@
-import type { Day } from '@tidecall/domain/calendar';
+import { addDays, type Day } from '@tidecall/domain/calendar';
 import type { Listing } from '@tidecall/domain/schemas/listings';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -42,10 +42,15 @@ export function NewListingScreen(): ReactNode {
   );
 }
 
+/** While a listing still takes orders, another for the same day would be its twin. */
+function dayToListAgain({ status, harvestDay }: Listing): Day {
+  return status === 'published' ? addDays(harvestDay, 7) : harvestDay;
+}
+
 export function ListAgainScreen(): ReactNode {
   return (
     <FromListing title="New listing">
-      {(listing) => <FreshForm key={listing.id} from={listing.harvestDay} like={listing} />}
+      {(listing) => <FreshForm key={listing.id} from={dayToListAgain(listing)} like={listing} />}
     </FromListing>
   );
 }

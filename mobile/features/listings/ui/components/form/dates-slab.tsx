@@ -18,7 +18,7 @@ export function DatesSlab({ form, locks }: ListingFormProps): ReactNode {
   const { control, setValue } = form;
   const today = useToday();
   const {
-    field: { value, onChange, onBlur },
+    field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name: 'harvestDay', rules: { deps: ['cutoffAt'] } });
   const [cutoffAt, cutoffTime] = useWatch({ control, name: ['cutoffAt', 'cutoffTime'] });
@@ -58,6 +58,7 @@ export function DatesSlab({ form, locks }: ListingFormProps): ReactNode {
         <LockedField label="Harvest day" value={value} reason={locks.harvestDay} />
       ) : (
         <DateField
+          ref={ref}
           label="Harvest day"
           tense="future"
           value={value}

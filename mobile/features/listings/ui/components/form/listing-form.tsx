@@ -10,6 +10,7 @@ import { LeaveGuard } from '@/components/leave-guard';
 import { Slab } from '@/components/slab';
 import { Slabs } from '@/components/slabs';
 import { WithPanel } from '@/components/with-panel';
+import { useRepeatKey } from '@/hooks/use-repeat-key';
 import { useSaving, type Save } from '@/hooks/use-saving';
 import { useWidthOf } from '@/hooks/use-width';
 import { announce } from '@/services/announce';
@@ -36,6 +37,7 @@ export function ListingForm({
   const wide = useWidthOf('desktop');
   const { form, locks } = useListingForm(start, stored);
   const [saveListing, { data: result }] = useSaveListingMutation();
+  const key = useRepeatKey();
   const savingAs = useWatch({ control: form.control, name: 'status' });
   const isDraft = start.status === 'draft';
 
@@ -43,7 +45,7 @@ export function ListingForm({
     // Closing and withdrawing have calls of their own, so neither status is sent.
     const status = newListingSchema.shape.status.safeParse(terms.status).data;
     const done = `${terms.species} is ${isDraft && status === 'published' ? status : 'saved'}.`;
-    return announce(saveListing({ ...terms, status, id: stored?.id }), done);
+    return announce(saveListing({ ...terms, status, id: stored?.id, key }), done);
   };
   const { submit, busy, dirty, saved, offline, error } = useSaving(form, save);
   const submitAs = (status: NewListing['status']): void => {
