@@ -35,6 +35,12 @@ function importLines(zones) {
   return { 'import/no-restricted-paths': ['error', { basePath: ROOT, zones }] };
 }
 
+const CONCURRENT_RENDER_IMPORTS = {
+  name: 'react',
+  importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+  message: 'FlashList throws after an interrupted render. Use useDelayedValue instead.',
+};
+
 const COLOUR_CODE = String.raw`/^#([\da-f]{3,4})$|#([\da-f]{6}|[\da-f]{8})\b|\b(rgb|hsl)a?\(/i`;
 const COLOUR_SLOT = '/^(color|fill|stroke)$|Color$/';
 const COLOUR_NAME = '/^(black|white|gr[ae]y|red|orange|yellow|green|blue|navy|purple|pink)$/';
@@ -125,5 +131,9 @@ export default defineConfig(
     files: ['{domain,mobile}/**/*.{ts,tsx}'],
     ignores: ['**/*.web.*', ...UNIT_TESTS],
     rules: { 'no-restricted-properties': ['error', ...LOCALE_METHODS, ...NOT_IN_HERMES] },
+  },
+  {
+    files: ['mobile/**/*.{ts,tsx}'],
+    rules: { 'no-restricted-imports': ['error', CONCURRENT_RENDER_IMPORTS] },
   },
 );

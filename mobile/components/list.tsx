@@ -1,5 +1,11 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import {
+  FlashList,
+  useFlashListContext,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
+import type { LayoutChangeEvent, ViewProps } from 'react-native';
 import { ListCell } from './list-cell';
 import { PullToRefresh } from './pull-to-refresh';
 
@@ -13,21 +19,25 @@ interface Props<T> extends Omit<FlashListProps<T>, 'onRefresh'> {
 // It would otherwise chase a row to wherever a new sort puts it, and hide a new first one.
 const STAY_PUT = { disabled: true };
 
+/** Layout events are asynchronous, and FlashList throws on one whose `index` is no longer in the data. */
+function BoundsCheckedCell({ onLayout, ...props }: ViewProps & { index: number }): ReactNode {
+  const listContext = useFlashListContext();
+  const handleLayout = (event: LayoutChangeEvent): void => {
+    const isInBounds = listContext?.getRef()?.getLayout(props.index) !== undefined;
+    if (isInBounds) onLayout?.(event);
+  };
+  return <ListCell {...props} onLayout={handleLayout} />;
+}
+
 /** Draws only the rows in view, and reuses each for other records as it scrolls. */
-export function List<T extends { id: string }>({
-  onRefresh,
-  renderItem,
-  ...props
-}: Props<T>): ReactNode {
+export function List<T extends { id: string }>({ onRefresh, ...props }: Props<T>): ReactNode {
   return (
     <FlashList
       keyExtractor={({ id }) => id}
-      CellRendererComponent={ListCell}
+      CellRendererComponent={BoundsCheckedCell}
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-      // FlashList keeps the rows of a deferred render that React put aside, and so can run past the data.
-      renderItem={(row) => (row.item && renderItem?.(row)) ?? null}
       {...props}
     />
   );

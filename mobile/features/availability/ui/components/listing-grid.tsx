@@ -1,7 +1,7 @@
 import type { Listing, Week } from '@tidecall/domain/schemas/listings';
 import { countOf } from '@tidecall/domain/words';
 import { router } from 'expo-router';
-import { memo, useDeferredValue, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { List, type ListRef } from '@/components/list';
@@ -9,6 +9,7 @@ import { TallSlab } from '@/components/slab';
 import { SHADOW, SPACE, TARGET } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useLastCutoff, useToday } from '@/hooks/use-clock';
+import { useDelayedValue } from '@/hooks/use-delayed-value';
 import { useStored } from '@/store/hooks';
 import { selectFavourites } from '../../favourites-slice';
 import { NO_FILTERS, type Filters } from '../../filters';
@@ -39,13 +40,12 @@ const openListing = (id: string): void => router.navigate(`/listing/${id}`);
 
 /** A chip or a typed letter shows at once, and the cards follow without holding up the next one. */
 export function ListingGrid({ week, filters, settling, ...props }: Props): ReactNode {
-  const shownWeek = useDeferredValue(week);
-  const shownFilters = useDeferredValue(filters);
-  // Ahead of the week, it would sort the old listings and leave the new ones waiting.
-  const shownSettling = useDeferredValue(settling);
+  // Delayed as one value: if `settling` updated before `week`, it would re-sort the stale listings.
+  const currentProps = useMemo(() => ({ week, filters, settling }), [week, filters, settling]);
+  const delayedProps = useDelayedValue(currentProps);
   return (
     <ChosenFilters value={filters}>
-      <Cards {...props} week={shownWeek} filters={shownFilters} settling={shownSettling} />
+      <Cards {...props} {...delayedProps} />
     </ChosenFilters>
   );
 }

@@ -1,7 +1,7 @@
 import { weekOf } from '@tidecall/domain/calendar';
 import { formatWeek } from '@tidecall/domain/time-words';
 import { router } from 'expo-router';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Abreast } from '@/components/abreast';
 import { Button, IconButton } from '@/components/button';
 import { Column, Row } from '@/components/layout';
@@ -15,6 +15,7 @@ import { useDeskQuery } from '@/features/desk/desk-api';
 import { FirstDay } from '@/features/desk/ui/components/first-day';
 import { Bell } from '@/features/notices/ui/components/bell';
 import { useToday } from '@/hooks/use-clock';
+import { useDelayedValue } from '@/hooks/use-delayed-value';
 import { usePolling, useRefetchOnReturn } from '@/hooks/use-fresh';
 import { useWeekParam } from '../../hooks/use-week-param';
 import { WeekActions } from '../components/week-actions';
@@ -29,8 +30,7 @@ export function ListingsScreen(): ReactNode {
   const query = useWeekQuery(start, usePolling());
   const desk = useDeskQuery();
   const [search, setSearch] = useState('');
-  // A typed letter shows at once, and the rows follow without holding up the next one.
-  const searched = useDeferredValue(search);
+  const delayedSearch = useDelayedValue(search);
   useRefetchOnReturn(query.refetch);
 
   const { currentData: week, refetch } = query;
@@ -68,7 +68,7 @@ export function ListingsScreen(): ReactNode {
     </SceneSlab>
   );
   const rows = week && (
-    <WeekRows week={week} search={searched} onClearSearch={clearSearch} onRefresh={refetch} />
+    <WeekRows week={week} search={delayedSearch} onClearSearch={clearSearch} onRefresh={refetch} />
   );
 
   return (
