@@ -1,4 +1,4 @@
-import { dayOf } from '@tidecall/domain/calendar';
+import { dayOf, type Day } from '@tidecall/domain/calendar';
 import { compareStops, stopState } from '@tidecall/domain/delivery-rules';
 import { groupBy } from '@tidecall/domain/group-by';
 import type { Round, RoundQuery, Stop, StopKey } from '@tidecall/domain/schemas/deliveries';
@@ -40,27 +40,41 @@ export async function readStop(context: Context, { day, restaurantId }: StopKey)
   return stop;
 }
 
+/** Returns the stops dated before `today` that have an undelivered order. */
+async function findLateStops(context: Context, today: Day): Promise<Stop[]> {
+  const lateOrders = context.db
+    .selectFrom('orders')
+    .where('upcoming', '=', 1)
+    .where('deliveryDate', '<', today);
+  // The dates are passed as values: with only the subquery, PostgreSQL scans the whole `orders` table.
+  const dateRows = await lateOrders.select('deliveryDate').distinct().execute();
+  if (dateRows.length === 0) return [];
+
+  const lateDates = dateRows.map((row) => row.deliveryDate);
+  const lateStopKeys = lateOrders
+    .select(['restaurantId', 'deliveryDate'])
+    .$asTuple('restaurantId', 'deliveryDate');
+  return findStops(context, (eb) =>
+    eb.and([
+      eb('deliveryDate', 'in', lateDates),
+      eb(eb.refTuple('restaurantId', 'deliveryDate'), 'in', lateStopKeys),
+    ]),
+  );
+}
+
 export async function readRound(context: Context, query: RoundQuery): Promise<Round> {
   const today = dayOf(context.clock.now());
   const { day = today } = query;
-  const undelivered = context.db.selectFrom('orders').where('upcoming', '=', 1);
-  const isLate: Filter<'orders'> = (eb) =>
-    eb(
-      eb.refTuple('restaurantId', 'deliveryDate'),
-      'in',
-      undelivered
-        .select(['restaurantId', 'deliveryDate'])
-        .where('deliveryDate', '<', today)
-        .$asTuple('restaurantId', 'deliveryDate'),
-    );
-
-  const late = day === today ? await findStops(context, isLate) : [];
-  const due = await findStops(context, (eb) => eb('deliveryDate', '=', day));
-  const next = await undelivered
+  const lateStops = day === today ? await findLateStops(context, today) : [];
+  const dueStops = await findStops(context, (eb) => eb('deliveryDate', '=', day));
+  const nextOrder = await context.db
+    .selectFrom('orders')
     .select('deliveryDate')
+    .where('upcoming', '=', 1)
     .where('deliveryDate', '>', day)
     .orderBy('deliveryDate')
     .limit(1)
     .executeTakeFirst();
-  return { day, items: [...late, ...due].sort(compareStops), nextDay: next?.deliveryDate ?? null };
+  const items = [...lateStops, ...dueStops].sort(compareStops);
+  return { day, items, nextDay: nextOrder?.deliveryDate ?? null };
 }
