@@ -1,8 +1,10 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useNextPage, type PagedQuery } from '@/hooks/use-next-page';
+import { useStableOrder } from '@/hooks/use-stable-order';
 import { useWidthOf } from '@/hooks/use-width';
 import { itemsOf } from '@/store/paging';
 import { Button } from './button';
@@ -58,15 +60,21 @@ export function PagedSlabs<T extends { id: string }>({
 }: Props<T>): ReactNode {
   const columns = useWidthOf('desktop') && !single ? 2 : 1;
   const paddingBottom = useBottomInset();
-  const items = itemsOf(query.currentData);
-  const refresh = onRefresh ?? query.refetch;
+  const isFocused = useIsFocused();
+  const [refreshCount, setRefreshCount] = useState(0);
+  const items = useStableOrder(itemsOf(query.currentData), `${isFocused}:${refreshCount}`);
+  const refetch = onRefresh ?? query.refetch;
+  const refreshList = async (): Promise<void> => {
+    await refetch();
+    setRefreshCount((count) => count + 1);
+  };
   const reachEnd = useNextPage(query);
 
   return (
     <Loaded query={query} what={what} skeleton={<RowsSkeleton slabs={[2, 2, 2]} />}>
       {() =>
         items.length === 0 && !header && !footer ? (
-          <SceneSlab {...empty} onRefresh={refresh} />
+          <SceneSlab {...empty} onRefresh={refreshList} />
         ) : (
           <View style={styles.frame}>
             <View style={styles.gutters}>
@@ -78,7 +86,7 @@ export function PagedSlabs<T extends { id: string }>({
                 renderItem={({ item }) => <View style={styles.cell}>{children(item)}</View>}
                 onEndReached={reachEnd}
                 onEndReachedThreshold={1}
-                onRefresh={refresh}
+                onRefresh={refreshList}
                 contentContainerStyle={{ paddingBottom }}
                 ListHeaderComponent={
                   header ? (

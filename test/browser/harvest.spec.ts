@@ -67,3 +67,47 @@ test('Check 7: confirming 8 of 12 gives the first order 6 and the second 2, and 
   await button(boat, 'Confirm 0 kg').click();
   await expect(screen(first)).toContainText('Not filled');
 });
+
+/** Confirms the first and last of three requests, and waits for a refetch in which the server sorts Lingcod first. */
+async function openRefetchedRequests(market, openWindow) {
+  const listings = [];
+  for (const [species, harvestDay] of [
+    ['Sablefish', '2027-01-09'],
+    ['Lingcod', '2027-01-10'],
+    ['Geoduck', '2027-01-11'],
+  ]) {
+    const listing = await market.publish({ species, harvestDay });
+    await market.order(market.buyer, [listing, 6]);
+    listings.push(listing);
+  }
+  const lastRequest = await market.cutOff(listings[2]);
+  const page = await openWindow(market.harvester);
+
+  await button(page, 'Confirm 6 kg').first().click();
+  await expect(button(page, 'Record catch')).toHaveCount(1);
+  await market.harvester.post(`/harvest-requests/${lastRequest.id}/confirm`, { confirmedQty: 6 });
+  await wake(page);
+  await expect(button(page, 'Record catch')).toHaveCount(2);
+  return page;
+}
+
+test('a refetch does not reorder the requests while their screen is focused', async ({
+  market,
+  openWindow,
+}) => {
+  const page = await openRefetchedRequests(market, openWindow);
+
+  await expect(page.getByTestId('request-slab')).toHaveText([/Sablefish/, /Lingcod/, /Geoduck/]);
+});
+
+test('unanswered requests sort first when their screen regains focus', async ({
+  market,
+  openWindow,
+}) => {
+  const page = await openRefetchedRequests(market, openWindow);
+
+  await tab(page, 'Catches').click();
+  await tab(page, 'Requests').click();
+
+  await expect(page.getByTestId('request-slab')).toHaveText([/Lingcod/, /Sablefish/, /Geoduck/]);
+});

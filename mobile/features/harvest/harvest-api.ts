@@ -15,7 +15,7 @@ const reads = api.injectEndpoints({
     openRequests: build.infiniteQuery<Page<HarvestRequest>, void, Cursor>({
       infiniteQueryOptions: BY_CURSOR,
       query: ({ pageParam }) => pageCall('/harvest-requests', pageParam, { view: 'open' }),
-      // Not 'Request': sorting again after an answer would slide the next Confirm under the finger.
+      // No 'Request' tag: `answerRequest` updates this cache entry directly.
       providesTags: ['Lot'],
     }),
     request: build.query<HarvestRequest, string>({

@@ -60,7 +60,7 @@ export function DeliveriesScreen(): ReactNode {
               {nextDay ? (
                 <Button label={`See ${formatDay(nextDay)}`} onPress={() => show(nextDay)} />
               ) : (
-                <Button label="See the invoices" onPress={() => router.navigate('/invoices')} />
+                <Button label="See the listings" onPress={() => router.navigate('/listings')} />
               )}
             </SceneSlab>
           )
