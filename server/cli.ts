@@ -43,6 +43,8 @@ async function main(): Promise<void> {
   if (values.help) return console.log(USAGE);
   if (values.version) return console.log(manifest.version);
 
+  // The database and its backups hold personal data, so new files get owner-only permissions.
+  process.umask(0o077);
   if (existsSync('.env')) process.loadEnvFile('.env');
   const [command, file, ...extra] = positionals;
   if (command === 'serve' && !file) return serveUntilSignalled();

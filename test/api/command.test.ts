@@ -1,4 +1,4 @@
-import { copyFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Session } from '@tidecall/domain/schemas/accounts';
 import type { Order } from '@tidecall/domain/schemas/orders';
@@ -145,6 +145,17 @@ test('a backup taken while orders arrive restores to a market whose books are ex
   const books = await readBooks(createClient(app, market.operator.token), harvestDay);
   expect(books.orders.slice(-1)).toEqual(before.items);
   checkBooks(books);
+});
+
+test('a backup file is readable only by its owner', async () => {
+  const workingDirectory = tempFolder();
+  const env = { DATABASE_URL: `sqlite:${join(workingDirectory, 'market.db')}` };
+  await startServer({ env });
+
+  await tidecall(['backup', 'copy.db'], workingDirectory, env);
+
+  const permissionBits = statSync(join(workingDirectory, 'copy.db')).mode & 0o777;
+  expect(permissionBits).toBe(0o600);
 });
 
 test('a backup of PostgreSQL points to pg_dump, without repeating the password', async () => {

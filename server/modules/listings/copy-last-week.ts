@@ -43,6 +43,7 @@ export function copyLastWeek(context: Context, day: Day): Promise<WeekCopy> {
       .where((eb) =>
         eb.between(eb.fn.coalesce('postponedFrom', 'harvestDay'), lastWeek, addDays(lastWeek, 6)),
       )
+      // Ordered by `id` alone, SQLite scans the primary key instead of the `weekStart` index.
       .orderBy('weekStart')
       .orderBy('id')
       .execute();
