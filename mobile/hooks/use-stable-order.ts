@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { diffById } from '@/services/diff-by-id';
 
 /**
  * Returns `items` in the order in which they were first rendered, so that polling cannot swap two
@@ -8,15 +9,12 @@ export function useStableOrder<T extends { id: string }>(
   items: readonly T[],
   resetKey: string,
 ): readonly T[] {
-  const ids = items.map((item) => item.id);
-  const [snapshot, setSnapshot] = useState({ resetKey, ids });
+  const [snapshot, setSnapshot] = useState({ resetKey, items });
 
-  const snapshotIds = new Set(snapshot.ids);
-  if (snapshot.resetKey !== resetKey || ids.some((id) => !snapshotIds.has(id))) {
-    setSnapshot({ resetKey, ids });
+  const { retained, added } = diffById(snapshot.items, items);
+  if (snapshot.resetKey !== resetKey || added.length > 0) {
+    setSnapshot({ resetKey, items });
     return items;
   }
-
-  const itemsById = new Map(items.map((item) => [item.id, item]));
-  return snapshot.ids.flatMap((id) => itemsById.get(id) ?? []);
+  return retained;
 }

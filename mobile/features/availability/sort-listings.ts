@@ -1,5 +1,6 @@
 import { isOrderable, supplyOf, type Supply } from '@tidecall/domain/ordering';
 import type { Listing } from '@tidecall/domain/schemas/listings';
+import { diffById } from '@/services/diff-by-id';
 import type { Sort } from './filters';
 import { keyOfSpecies } from './match-listings';
 
@@ -44,10 +45,11 @@ export function keepPlaces(
   fresh: readonly Listing[],
   now: number,
 ): SteadyOrder {
-  const freshById = new Map(fresh.map((listing) => [listing.id, listing]));
-  const shownIds = new Set(shown.map(({ id }) => id));
-  const kept = shown.flatMap(({ id }) => freshById.get(id) ?? []);
-  const added = fresh.filter(({ id }) => !shownIds.has(id));
-  const gap = kept.map((listing) => isOrderable(supplyOf(listing, now))).lastIndexOf(true) + 1;
-  return { listings: [...kept.slice(0, gap), ...added, ...kept.slice(gap)], arrived: added.length };
+  const { retained, added } = diffById(shown, fresh);
+  const insertIndex =
+    retained.map((listing) => isOrderable(supplyOf(listing, now))).lastIndexOf(true) + 1;
+  return {
+    listings: [...retained.slice(0, insertIndex), ...added, ...retained.slice(insertIndex)],
+    arrived: added.length,
+  };
 }
