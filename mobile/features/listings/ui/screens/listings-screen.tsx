@@ -2,6 +2,7 @@ import { weekOf } from '@tidecall/domain/calendar';
 import { formatWeek } from '@tidecall/domain/time-words';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Abreast } from '@/components/abreast';
 import { Button, IconButton } from '@/components/button';
 import { Column, Row } from '@/components/layout';
@@ -44,7 +45,7 @@ export function ListingsScreen(): ReactNode {
     <Abreast least={300} gap="s">
       <WeekStepper week={start} onChoose={(chosen) => router.setParams({ week: chosen })} />
       {!empty && (
-        <Row>
+        <Row style={styles.searchRow}>
           <SearchBox
             label="Search listings"
             placeholder="Species or harvester"
@@ -92,3 +93,5 @@ export function ListingsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ searchRow: { flexGrow: 1, alignItems: 'stretch' } });
