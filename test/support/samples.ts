@@ -35,6 +35,14 @@ export const LISTING: Omit<NewListing, 'harvesterId'> = {
   status: 'published',
 };
 
+export const CRAB: Partial<NewListing> = {
+  species: 'Dungeness crab',
+  category: 'crustacean',
+  unit: 'lb',
+  increment: 2,
+  pricePerUnit: 1750,
+};
+
 export const CATCH: Pick<NewLot, 'area' | 'method' | 'vessel'> = {
   area: 'Barkley Sound, Area 23',
   method: 'Longline',
