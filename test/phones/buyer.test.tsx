@@ -17,7 +17,7 @@ test('a buyer searches Availability, adds from a card and orders, with the token
   expect(screen.getByText(/^Closes in \d+m \d+s$/)).toBeOnTheScreen();
 
   fireEvent.changeText(screen.getByLabelText('Search availability'), 'black cod');
-  await waitFor(() => expect(screen.queryByText('Dungeness crab')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Dungeness crab')).not.toBeOnTheScreen());
   await press('button', 'Add Sablefish');
   fireEvent.changeText(await screen.findByLabelText('Quantity of Sablefish'), '4');
   await press('button', 'Add · $120.00');

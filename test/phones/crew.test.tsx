@@ -1,14 +1,13 @@
 import timeDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
-import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { onDisk, openApp, press, setAppState, tap } from './support/phone';
+import { onDisk, openApp, press, setAppState, setNetworkConnected, tap } from './support/phone';
 
-const ancestorsOf = (element) => (element ? [element, ...ancestorsOf(element.parent)] : []);
-const stylesAround = (element) =>
-  ancestorsOf(element).flatMap(({ props }) => [props.style].flat(Infinity));
+const getAncestors = (element) => (element ? [element, ...getAncestors(element.parent)] : []);
+const getAncestorStyles = (element) =>
+  getAncestors(element).flatMap(({ props }) => [props.style].flat(Infinity));
 
 async function pickTime(instant) {
   const nativeEvent = { timestamp: Date.parse(instant) };
@@ -20,53 +19,82 @@ async function pickTime(instant) {
   return screen.findByText('6:40 am');
 }
 
-test("a harvester's day uses the phone's notch, back button, picker, keyboard, network and keychain", async () => {
-  jest.mocked(useSafeAreaInsets).mockReturnValue({ top: 59, bottom: 34, left: 0, right: 0 });
-  const onBack = jest.spyOn(BackHandler, 'addEventListener');
-  await openApp('harvester');
-  expect(stylesAround(await screen.findByText('Harvest requests'))).toContainEqual({
-    paddingTop: 71,
+/** Returns the form's Save button. */
+async function openCatchForm() {
+  tap((await screen.findAllByRole('button', { name: 'Record catch' }))[0]);
+  return screen.findByRole('button', { name: 'Save catch' });
+}
+
+describe("on a harvester's phone", () => {
+  beforeEach(async () => {
+    jest.mocked(useSafeAreaInsets).mockReturnValue({ top: 59, bottom: 34, left: 0, right: 0 });
+    await openApp('harvester');
+    await screen.findAllByText('I have less');
   });
-  expect(stylesAround(screen.getByRole('tab', { name: 'Catches' }))).toContainEqual(
-    expect.objectContaining({ paddingBottom: 34 }),
-  );
 
-  tap((await screen.findAllByRole('button', { name: 'I have less' }))[0]);
-  await screen.findByText('How much can you bring?');
-  expect(onBack.mock.lastCall[1]()).toBe(true);
-  await press('button', 'Close How much can you bring?');
-
-  tap(screen.getAllByRole('button', { name: 'Record catch' })[0]);
-  const save = await screen.findByRole('button', { name: 'Save catch' });
-  const page = ancestorsOf(save).find(({ props }) => props.role === 'main');
-  const layout = { x: 0, y: 0, width: 390, height: 844 };
-  await act(() => page.props.onLayout({ persist() {}, nativeEvent: { layout } }));
-  DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', {
-    endCoordinates: { screenY: 544, height: 300 },
+  test('the title and the tab bar are padded by the safe area insets', () => {
+    expect(getAncestorStyles(screen.getByText('Harvest requests'))).toContainEqual({
+      paddingTop: 71,
+    });
+    expect(getAncestorStyles(screen.getByRole('tab', { name: 'Catches' }))).toContainEqual(
+      expect.objectContaining({ paddingBottom: 34 }),
+    );
   });
-  await waitFor(() => expect(stylesAround(save)).toContainEqual({ paddingBottom: 300 }));
 
-  await pickTime('2027-01-04T13:40:00Z');
-  tap(save);
-  expect(await screen.findByText(/6:40 am/)).toBeOnTheScreen();
+  test('an open sheet consumes the hardware back event', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    tap(screen.getAllByRole('button', { name: 'I have less' })[0]);
+    await screen.findByText('How much can you bring?');
 
-  const [onNetwork] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
-  await setAppState('background');
-  await waitFor(() => {
-    onNetwork({ isConnected: false });
-    expect(screen.getByText(/^Offline, last updated at/)).toBeOnTheScreen();
+    const [, handleBackPress] = addBackListener.mock.lastCall;
+    expect(handleBackPress()).toBe(true);
   });
-  await setAppState('active');
-  await waitFor(() => expect(screen.queryByText(/^Offline/)).toBeNull());
 
-  await press('button', 'Back');
-  await press('tab', 'Settings');
-  await press('button', 'Sign out');
-  await screen.findByText('Stay');
-  tap(screen.getAllByText('Sign out').at(-1));
-  await screen.findByRole('button', { name: 'Send code' });
-  expect(await SecureStore.getItemAsync('tidecall.token')).toBeNull();
-  await waitFor(async () => expect(await onDisk()).not.toContain('Grey Heron'));
+  test('the Save button stays above the keyboard', async () => {
+    const saveButton = await openCatchForm();
+    const page = getAncestors(saveButton).find(({ props }) => props.role === 'main');
+    const layout = { x: 0, y: 0, width: 390, height: 844 };
+    await act(() => page.props.onLayout({ persist() {}, nativeEvent: { layout } }));
+
+    DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', {
+      endCoordinates: { screenY: 544, height: 300 },
+    });
+
+    await waitFor(() =>
+      expect(getAncestorStyles(saveButton)).toContainEqual({ paddingBottom: 300 }),
+    );
+  });
+
+  test('a catch is saved with the time from the native picker', async () => {
+    const saveButton = await openCatchForm();
+
+    await pickTime('2027-01-04T13:40:00Z');
+    tap(saveButton);
+
+    expect(await screen.findByText('Harvested at 6:40 am')).toBeOnTheScreen();
+  });
+
+  test('the offline banner shows until the network returns', async () => {
+    // Polling stops in the background, so a failed poll cannot be what shows the banner.
+    await setAppState('background');
+    await setNetworkConnected(false);
+    expect(await screen.findByText(/^Offline, last updated at/)).toBeOnTheScreen();
+
+    await setNetworkConnected(true);
+    await setAppState('active');
+    await waitFor(() => expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen());
+  });
+
+  test('signing out erases the token and the cached data', async () => {
+    await press('tab', 'Settings');
+    await press('button', 'Sign out');
+    await screen.findByText('Stay');
+    tap(screen.getAllByText('Sign out').at(-1));
+
+    await screen.findByRole('button', { name: 'Send code' });
+    expect(await SecureStore.getItemAsync('tidecall.token')).toBeNull();
+    await waitFor(async () => expect(await onDisk()).not.toContain('Grey Heron'));
+  });
 });
 
 test('an operator publishes a draft, sees what needs them, and delivers from the van', async () => {

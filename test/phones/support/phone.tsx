@@ -2,6 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import type { Role } from '@tidecall/domain/schemas/accounts';
 import Constants from 'expo-constants';
@@ -44,6 +45,17 @@ export async function press(role: string, name: string | RegExp): Promise<void> 
 /** Everything that the app keeps outside the keychain. */
 export async function onDisk(): Promise<string> {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+/**
+ * Blocks or restores the server's connections, then emits the NetInfo event. The event alone is not
+ * enough: any response marks the app as online again.
+ */
+export async function setNetworkConnected(isConnected: boolean): Promise<void> {
+  server.send({ isReachable: isConnected });
+  await once(server, 'message');
+  const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
+  listener({ isConnected });
 }
 
 export function setAppState(state: 'active' | 'background'): Promise<void> {

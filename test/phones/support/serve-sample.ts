@@ -31,5 +31,16 @@ for (const { role, person } of SAMPLE_ROLES) {
   tokens[role] = (await anyone.post('/auth/sign-in', { contact: person.email, code })).token;
 }
 
+// While the parent has set `isReachable` to false, every connection is reset.
+let isReachable = true;
+app.server.on('connection', (socket) => {
+  if (!isReachable) socket.destroy();
+});
+process.on('message', (message) => {
+  isReachable = message.isReachable;
+  if (!isReachable) app.server.closeAllConnections();
+  process.send('acknowledged');
+});
+
 process.on('disconnect', () => process.exit());
 process.send({ url: await app.listen({ host: '127.0.0.1', port: 0 }), tokens });
