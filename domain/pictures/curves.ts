@@ -17,7 +17,8 @@ export type Curve = (t: number) => Point;
 /** The point `u` along and `v` across a body. Markings laid out on one need no clipping. */
 export type Surface = (u: number, v: number) => Point;
 
-const SAMPLES_PER_SEGMENT = 14;
+/** The values of `t` at which each segment is sampled. */
+const SAMPLE_PARAMETERS = steps(14);
 const GOLDEN_RATIO = 0.618034;
 
 /** The control points of each segment of a path with a single M. */
@@ -42,11 +43,29 @@ function bezier([a = [0, 0], b = a, c, d]: readonly Point[], t: number): Point {
   return d ? mix(first, mix(middle, mix(c, d, t), t), t) : first;
 }
 
+interface Sample {
+  point: Point;
+  /** The arc length from the start of the curve. */
+  distance: number;
+}
+
+/** Binary search for the first sample at or beyond `distance`. */
+function findSampleIndex(samples: readonly Sample[], distance: number): number {
+  let low = 0;
+  let high = samples.length - 1;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((samples[middle]?.distance ?? Infinity) < distance) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 export function follow(segments: readonly Point[][]): Curve {
-  const samples: { point: Point; distance: number }[] = [];
+  const samples: Sample[] = [];
   let length = 0;
   for (const segment of segments) {
-    for (const t of steps(SAMPLES_PER_SEGMENT)) {
+    for (const t of SAMPLE_PARAMETERS) {
       const point = bezier(segment, t);
       const last = samples[samples.length - 1]?.point ?? point;
       length += Math.hypot(point[0] - last[0], point[1] - last[1]);
@@ -55,8 +74,9 @@ export function follow(segments: readonly Point[][]): Curve {
   }
   return (t) => {
     const distance = Math.max(0, Math.min(1, t)) * length;
-    const index = samples.findIndex((sample) => sample.distance >= distance);
-    const [from, to] = [samples[index - 1], samples[index]];
+    const index = findSampleIndex(samples, distance);
+    const from = samples[index - 1];
+    const to = samples[index];
     if (!to) throw new Error('A curve needs at least one segment');
     if (!from) return to.point;
     return mix(from.point, to.point, (distance - from.distance) / (to.distance - from.distance));

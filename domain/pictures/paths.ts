@@ -17,17 +17,29 @@ export const POINT_PATTERN = /(-?[\d.]+) (-?[\d.]+)/g;
 /** The handle length that makes a cubic a quarter of a unit circle. */
 const KAPPA = 0.5523;
 
+// Number-to-string conversion dominates drawing time, and the same 2,000 or so values recur.
+const textByTenths: Record<number, string> = {};
+
+function formatCoordinate(value: number): string {
+  const tenths = Math.round(value * 10);
+  return (textByTenths[tenths] ??= String(tenths / 10));
+}
+
+function formatPoint(point: Point): string {
+  return `${formatCoordinate(point[0])} ${formatCoordinate(point[1])}`;
+}
+
 export function spell(...points: Point[]): string {
-  return points.map(([x, y]) => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`).join(' ');
+  return points.map(formatPoint).join(' ');
 }
 
 export function mix(a: Point, b: Point, t: number): Point {
   return [a[0] + (b[0] - a[0]) * t, a[1] + (b[1] - a[1]) * t];
 }
 
-export function polar([x, y]: Point, distance: number, degrees: number): Point {
+export function polar(origin: Point, distance: number, degrees: number): Point {
   const radians = (degrees * Math.PI) / 180;
-  return [x + distance * Math.cos(radians), y + distance * Math.sin(radians)];
+  return [origin[0] + distance * Math.cos(radians), origin[1] + distance * Math.sin(radians)];
 }
 
 export function bearing(from: Point, to: Point): number {
@@ -52,7 +64,7 @@ export function noise(seed: number): number {
 }
 
 export function polyline(...points: Point[]): string {
-  return `M${points.map((point) => spell(point)).join('L')}`;
+  return `M${points.map(formatPoint).join('L')}`;
 }
 
 export function polygon(...points: Point[]): string {
@@ -76,7 +88,9 @@ export function smooth(points: readonly Point[], closed = false): string {
 }
 
 export function warp(d: string, move: (point: Point) => Point): string {
-  return d.replace(POINT_PATTERN, (_, x: string, y: string) => spell(move([Number(x), Number(y)])));
+  return d.replace(POINT_PATTERN, (_, x: string, y: string) =>
+    formatPoint(move([Number(x), Number(y)])),
+  );
 }
 
 export function place(d: string, { at, turn = 0, scale = 1, flip = false }: Placement): string {
