@@ -8,7 +8,7 @@ const INPUTS = [
   'mobile/**',
   'domain/**',
   'dev/push/**',
-  'scripts/{expo,export-web,service-worker,compress}.ts',
+  'scripts/{expo,export-web,split-bundle,service-worker,compress}.ts',
   'package-lock.json',
 ];
 const NOT_INPUTS = [
