@@ -18,6 +18,7 @@ import {
   type Filters,
 } from '../../filters';
 import { inCategory, matchListings, optionsAmong } from '../../match-listings';
+import { useFilters } from './filters-provider';
 
 const FACETS = [
   { label: 'Harvest day', filter: 'days', field: 'harvestDay', nameOf: formatDay },
@@ -27,12 +28,12 @@ const FACETS = [
 
 interface Props {
   listings: readonly Listing[];
-  filters: Filters;
-  /** However the sheet is closed, what was chosen in it holds. */
-  onClose: (filters: Filters) => void;
+  onClose: () => void;
 }
 
-export function FilterSheet({ listings, filters, onClose }: Props): ReactNode {
+/** Applies its draft however it is closed. */
+export function FilterSheet({ listings, onClose }: Props): ReactNode {
+  const { filters, updateFilters } = useFilters();
   const [draft, setDraft] = useState(filters);
   const change = (part: Partial<Filters>): void => setDraft({ ...draft, ...part });
   const matches = matchListings(
@@ -43,6 +44,11 @@ export function FilterSheet({ listings, filters, onClose }: Props): ReactNode {
   );
   const count = inCategory(matches, draft.category).length;
 
+  const applyAndClose = (): void => {
+    updateFilters(draft);
+    onClose();
+  };
+
   return (
     <Sheet
       title="Filter and sort"
@@ -51,10 +57,10 @@ export function FilterSheet({ listings, filters, onClose }: Props): ReactNode {
         <Button
           fill
           label={count === 0 ? 'No listings match' : `Show ${countOf(count, 'listing')}`}
-          onPress={() => onClose(draft)}
+          onPress={applyAndClose}
         />
       }
-      onClose={() => onClose(draft)}
+      onClose={applyAndClose}
     >
       <Choices
         label="Sort by"

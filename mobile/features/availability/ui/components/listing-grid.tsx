@@ -12,25 +12,28 @@ import { useLastCutoff, useToday } from '@/hooks/use-clock';
 import { useDelayedValue } from '@/hooks/use-delayed-value';
 import { useStored } from '@/store/hooks';
 import { selectFavourites } from '../../favourites-slice';
-import { NO_FILTERS, type Filters } from '../../filters';
+import type { Filters } from '../../filters';
 import { useCardColumns } from '../../hooks/use-card-columns';
 import type { Settling } from '../../hooks/use-settling';
 import { useSteadyOrder } from '../../hooks/use-steady-order';
 import { inCategory, matchListings } from '../../match-listings';
 import { sortListings } from '../../sort-listings';
-import { ChosenFilters, FilterChips } from './filter-chips';
+import { FilterChips } from './filter-chips';
+import { useFilters } from './filters-provider';
 import { ListingCard } from './listing-card';
 import { NoMatches, type OtherWeek } from './no-matches';
 
 interface Props {
   week: Week;
   other: OtherWeek;
-  filters: Filters;
   /** Stands above the cards. */
   notice: ReactNode;
-  onChangeFilters: (change: Partial<Filters>) => void;
   onAdd: (id: string) => void;
   settling: Settling;
+}
+
+interface CardsProps extends Props {
+  filters: Filters;
 }
 
 // Enough to have the next row ready. Every card drawn ahead is drawn again at each keystroke.
@@ -39,15 +42,12 @@ const DRAW_AHEAD = 100;
 const openListing = (id: string): void => router.navigate(`/listing/${id}`);
 
 /** A chip or a typed letter shows at once, and the cards follow without holding up the next one. */
-export function ListingGrid({ week, filters, settling, ...props }: Props): ReactNode {
+export function ListingGrid({ week, settling, ...props }: Props): ReactNode {
+  const { filters } = useFilters();
   // Delayed as one value: if `settling` updated before `week`, it would re-sort the stale listings.
   const currentProps = useMemo(() => ({ week, filters, settling }), [week, filters, settling]);
   const delayedProps = useDelayedValue(currentProps);
-  return (
-    <ChosenFilters value={filters}>
-      <Cards {...props} {...delayedProps} />
-    </ChosenFilters>
-  );
+  return <Cards {...props} {...delayedProps} />;
 }
 
 const Cards = memo(function Cards({
@@ -55,10 +55,9 @@ const Cards = memo(function Cards({
   other,
   filters,
   notice,
-  onChangeFilters,
   onAdd,
   settling,
-}: Props): ReactNode {
+}: CardsProps): ReactNode {
   const list = useRef<ListRef<Listing>>(null);
   const columns = useCardColumns();
   const paddingBottom = useBottomInset();
@@ -98,13 +97,11 @@ const Cards = memo(function Cards({
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
-            <FilterChips matches={matches} onChange={onChangeFilters} />
+            <FilterChips matches={matches} />
             {notice && <View style={styles.notice}>{notice}</View>}
           </>
         }
-        ListEmptyComponent={
-          <NoMatches filters={filters} other={other} onClear={() => onChangeFilters(NO_FILTERS)} />
-        }
+        ListEmptyComponent={<NoMatches filters={filters} other={other} />}
       />
       {arrived > 0 && (
         <Button

@@ -1,4 +1,4 @@
-import { weekOf, type Day } from '@tidecall/domain/calendar';
+import type { Day } from '@tidecall/domain/calendar';
 import { isClosed } from '@tidecall/domain/ordering';
 import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/banner';
@@ -7,12 +7,12 @@ import { Screen } from '@/components/screen';
 import { Bell } from '@/features/notices/ui/components/bell';
 import { AreaMark } from '@/features/restaurant/ui/components/area-mark';
 import { useClock } from '@/hooks/use-clock';
-import { NO_FILTERS, type Filters } from '../../filters';
 import { useSettling } from '../../hooks/use-settling';
 import { useWeeks, type WeekOnOffer } from '../../hooks/use-weeks';
 import { CardsSkeleton } from '../components/cards-skeleton';
 import { EmptyWeek } from '../components/empty-week';
 import { FilterSheet } from '../components/filter-sheet';
+import { FiltersProvider } from '../components/filters-provider';
 import { ListingGrid } from '../components/listing-grid';
 import { QuickAddSheet } from '../components/quick-add-sheet';
 import { WeekControls } from '../components/week-controls';
@@ -28,14 +28,12 @@ export function AvailabilityScreen(): ReactNode {
   const settling = useSettling(refetch);
   // By its Monday, so that "next week" is still the one on screen after the week turns over.
   const [chosenWeek, setChosenWeek] = useState<Day>();
-  const [chosen, setChosen] = useState(NO_FILTERS);
   const [filtering, setFiltering] = useState(false);
   const [addingId, setAddingId] = useState<string>();
 
   const onNext = chosenWeek === nextWeek.start;
   const shown = onNext ? nextWeek : thisWeek;
   const other = onNext ? thisWeek : nextWeek;
-  const { start } = shown;
   const { start: otherStart } = other;
   const isOpen = useIsOpen(shown);
   const otherIsOpen = useIsOpen(other);
@@ -47,9 +45,6 @@ export function AvailabilityScreen(): ReactNode {
     onSee: seeOther,
   } as const;
 
-  const filters = { ...chosen, days: chosen.days.filter((day) => weekOf(day) === start) };
-  const changeFilters = (change: Partial<Filters>): void =>
-    setChosen((all) => ({ ...all, ...change }));
   const adding = addingId && listings.find(({ id }) => id === addingId);
 
   const closedNotice = !isOpen && !onNext && (
@@ -62,62 +57,56 @@ export function AvailabilityScreen(): ReactNode {
   );
 
   return (
-    <Screen
-      title="Availability"
-      action={
-        <>
-          <AreaMark />
-          <Bell />
-        </>
-      }
-      updatedAt={shown.query.currentData && shown.query.fulfilledTimeStamp}
-      header={
-        <WeekControls
-          thisWeek={thisWeek}
-          nextWeek={nextWeek}
-          shown={shown}
-          onChooseWeek={setChosenWeek}
-          filters={filters}
-          onSearch={(search) => changeFilters({ search })}
-          onOpenFilters={() => setFiltering(true)}
-        />
-      }
-    >
-      <Loaded query={shown.query} what="the week's list" skeleton={<CardsSkeleton />}>
-        {(week) =>
-          week.items.length === 0 ? (
-            <EmptyWeek
-              which={onNext ? 'next' : 'this'}
-              otherIsOpen={otherIsOpen}
-              onSeeOther={seeOther}
-              onRefresh={refetch}
-            />
-          ) : (
-            <ListingGrid
-              week={week}
-              other={otherWeek}
-              filters={filters}
-              notice={closedNotice}
-              settling={settling}
-              onChangeFilters={changeFilters}
-              onAdd={setAddingId}
-            />
-          )
+    <FiltersProvider weekStart={shown.start}>
+      <Screen
+        title="Availability"
+        action={
+          <>
+            <AreaMark />
+            <Bell />
+          </>
         }
-      </Loaded>
-      {filtering && (
-        <FilterSheet
-          listings={shown.query.currentData?.items ?? []}
-          filters={filters}
-          onClose={(next) => {
-            setChosen(next);
-            setFiltering(false);
-          }}
-        />
-      )}
-      {adding && (
-        <QuickAddSheet key={adding.id} listing={adding} onClose={() => setAddingId(undefined)} />
-      )}
-    </Screen>
+        updatedAt={shown.query.currentData && shown.query.fulfilledTimeStamp}
+        header={
+          <WeekControls
+            thisWeek={thisWeek}
+            nextWeek={nextWeek}
+            shown={shown}
+            onChooseWeek={setChosenWeek}
+            onOpenFilters={() => setFiltering(true)}
+          />
+        }
+      >
+        <Loaded query={shown.query} what="the week's list" skeleton={<CardsSkeleton />}>
+          {(week) =>
+            week.items.length === 0 ? (
+              <EmptyWeek
+                which={onNext ? 'next' : 'this'}
+                otherIsOpen={otherIsOpen}
+                onSeeOther={seeOther}
+                onRefresh={refetch}
+              />
+            ) : (
+              <ListingGrid
+                week={week}
+                other={otherWeek}
+                notice={closedNotice}
+                settling={settling}
+                onAdd={setAddingId}
+              />
+            )
+          }
+        </Loaded>
+        {filtering && (
+          <FilterSheet
+            listings={shown.query.currentData?.items ?? []}
+            onClose={() => setFiltering(false)}
+          />
+        )}
+        {adding && (
+          <QuickAddSheet key={adding.id} listing={adding} onClose={() => setAddingId(undefined)} />
+        )}
+      </Screen>
+    </FiltersProvider>
   );
 }
