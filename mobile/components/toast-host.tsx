@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager from 'toastify-react-native';
 import { RADIUS, SHADOW, SPACE, TONES, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-theme';
+import { registerToastHost } from '@/services/toast';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -41,6 +42,7 @@ const BUBBLES = {
 
 export function ToastHost(): ReactNode {
   const { top } = useSafeAreaInsets();
+  useEffect(() => registerToastHost(), []);
   return (
     <TopLayer>
       <ToastManager

@@ -142,6 +142,33 @@ test('a 401 returns to Sign-in and wipes the cache, and the next person finds no
   await expect(heading(page, 'Your cart is empty')).toBeVisible();
 });
 
+test('a session that was revoked while the app was closed is reported at start-up', async ({
+  market,
+  openWindow,
+  allowRefusal,
+}) => {
+  allowRefusal(401, /./);
+  await market.buyer.send('POST', '/auth/sign-out');
+
+  const page = await openWindow(market.buyer);
+
+  await expect(toast(page)).toContainText('Your session has ended. Sign in again.');
+  await expect(heading(page, 'Sign in')).toBeVisible();
+});
+
+test('a missing token is reported, though it is found before the first render', async ({
+  market,
+  openWindow,
+}) => {
+  const page = await openWindow(market.buyer);
+  await cached(page, 'Example Kitchen');
+
+  await page.evaluate(() => localStorage.removeItem('tidecall.token'));
+  await page.reload();
+
+  await expect(toast(page)).toContainText('Your session has ended. Sign in again.');
+});
+
 test('Settings changes the name, restaurant and appearance, and signs out', async ({
   market,
   openWindow,

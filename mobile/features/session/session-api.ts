@@ -13,16 +13,7 @@ import { userSeen } from '@/store/session-events';
 
 const noteUser = whenAnswered(userSeen);
 
-export const {
-  useSignInOptionsQuery,
-  useSendCodeMutation,
-  useSignInMutation,
-  useMeQuery,
-  useChangeProfileMutation,
-  useRequestRoleMutation,
-  useDeleteAccountMutation,
-  useMarketQuery,
-} = api.injectEndpoints({
+export const sessionApi = api.injectEndpoints({
   endpoints: (build) => ({
     signInOptions: build.query<SignInOptions, void>({ query: () => ({ url: '/auth/options' }) }),
     sendCode: build.mutation<unknown, CodeRequest>({
@@ -50,3 +41,14 @@ export const {
     market: build.query<Market, void>({ query: () => ({ url: '/market' }) }),
   }),
 });
+
+export const {
+  useSignInOptionsQuery,
+  useSendCodeMutation,
+  useSignInMutation,
+  useMeQuery,
+  useChangeProfileMutation,
+  useRequestRoleMutation,
+  useDeleteAccountMutation,
+  useMarketQuery,
+} = sessionApi;

@@ -27,7 +27,10 @@ beforeAll(async () => {
 });
 afterAll(() => server.kill());
 
-/** Starts the whole app, as on a phone whose keychain holds a session of that role. */
+/**
+ * Renders the whole app, as on a phone whose keychain holds a session of `role`. The app reads the
+ * keychain once, on import, so all the tests of a file must use the same role.
+ */
 export async function openApp(role: Role, location = '/'): Promise<void> {
   await SecureStore.setItemAsync('tidecall.token', tokens[role]);
   // A real server and a real clock update the screen when they please, not inside `act`.

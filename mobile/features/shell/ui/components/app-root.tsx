@@ -6,24 +6,25 @@ import { Provider } from 'react-redux';
 import { SheetHost } from '@/components/sheet-frame';
 import { ToastHost } from '@/components/toast-host';
 import { SchemeProvider } from '@/features/settings/ui/components/scheme-provider';
-import { loadFonts } from '@/services/fonts';
 import { watchReleases } from '@/services/releases';
 import { enableSpaceKey } from '@/services/space-key';
 import { followDevice } from '@/store/device-events';
-import { restore } from '@/store/restore';
 import { store } from '@/store/store';
 import { TABS } from '../../destinations';
+import { initializeApp } from '../../initialize-app';
 import { CrashGuard } from './crash-guard';
 import { PageStack } from './page-stack';
 import { SessionGate } from './session-gate';
 
 void SplashScreen.preventAutoHideAsync();
+// Started on import, so that storage reads and requests overlap the router's first renders.
+const initialization = initializeApp();
 
 export function AppRoot(): ReactNode {
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    void Promise.all([restore(), loadFonts()]).finally(() => {
+    void initialization.finally(() => {
       setReady(true);
       SplashScreen.hide();
     });

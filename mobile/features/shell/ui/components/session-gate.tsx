@@ -11,7 +11,8 @@ import { useCrashReports } from '../../hooks/use-crash-reports';
 export function SessionGate({ children }: { children: ReactNode }): ReactNode {
   const skip = !useStored(selectHasToken);
   const known = useStored(selectUser) !== null;
-  const me = useMeQuery(undefined, { ...POLLING, skip });
+  // `initializeApp` has just made the first request.
+  const me = useMeQuery(undefined, { ...POLLING, skip, refetchOnMountOrArgChange: false });
   // Fetched now, so that the cart can work out its tax offline.
   const market = useMarketQuery().data;
   useCrashReports(market?.sentryDsn);
