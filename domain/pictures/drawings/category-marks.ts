@@ -4,8 +4,11 @@ import type { Shape } from '../picture';
 
 // Emblems on a disc, so that none is taken for the portrait of a particular animal.
 
+const DISC = 'M40 50C40 28 58 10 80 10C102 10 120 28 120 50C120 72 102 90 80 90C58 90 40 72 40 50Z';
+const RING = 'M44 50C44 30 60 14 80 14C100 14 116 30 116 50C116 70 100 86 80 86C60 86 44 70 44 50Z';
+
 function disc(colour: string): Shape[] {
-  return [fill(circle(80, 50, 40), colour), line(circle(80, 50, 35.5), WHITE, 0.9, 0.4)];
+  return [fill(DISC, colour), line(RING, WHITE, 0.9, 0.4)];
 }
 
 export function finfishMark(): Shape[] {
@@ -31,9 +34,15 @@ export function crustaceanMark(): Shape[] {
   const colour = '#9C5634';
   return [
     ...disc(colour),
-    // A pincer
+    // Each stroke passes behind the carapace to form a pair: eye stalks, arms, then the legs.
+    line(
+      'M76 41Q80 70 84 41M62 42Q80 64 98 42M53 59Q80 46 107 59M58 68Q80 44 102 68M68 74Q80 44 92 74',
+      WHITE,
+      3,
+    ),
+    // Carapace and claws
     soft(
-      'M71 65C56 58 58 33 78 24C73 33 73 42 78 49Q86 48 93 55Q92 62 86 65ZM83 45Q89 39 88 29C97 35 99 44 95 51Q90 46 83 45ZM72 69L85 69L84 75L73 75Z',
+      'M62 53C67 42 93 42 98 53C92 69 68 69 62 53M66 27C50 35 64 52 72 34L64 37ZM94 27C110 35 96 52 88 34L96 37Z',
       WHITE,
       1.5,
     ),
