@@ -89,7 +89,7 @@ test('on SIGTERM a call under way is answered, a new one is not, and the process
   const paying = post(`/invoices/${id}/pay`);
   const letThrough = await atProcessor;
   const exitCode = server.stop();
-  await expect.poll(() => log.join(), { timeout: 10_000 }).toContain('Finishing the work');
+  await expect.poll(() => log.join()).toContain('Finishing the work');
   await expect.poll(() => post('/auth/code').catch(() => 'turned away')).toBe('turned away');
   letThrough();
 

@@ -6,8 +6,6 @@ import { inboxOf, itemsOf, openMarket, type Market } from '../support/market';
 import { START } from '../support/parts';
 import { expectRefused } from '../support/refused';
 
-const PATIENTLY = { timeout: 10_000 };
-
 /** Leaves the matching mails hanging, as a mail server that never answers would. */
 function hang({ mail }: Market, matches: (mail: Mail) => boolean) {
   const { send } = mail;
@@ -76,9 +74,9 @@ test('an address that hangs holds up no mail behind it, nor any written later', 
 
   const { release } = hang(market, ({ to }) => to === buyer.user.contact);
   const sweeping = market.sweep();
-  await expect.poll(latest, PATIENTLY).toBe('Order 1021 placed');
+  await expect.poll(latest).toBe('Order 1021 placed');
   await order(other, [listing, 1]);
-  await expect.poll(latest, PATIENTLY).toBe('Order 1022 placed');
+  await expect.poll(latest).toBe('Order 1022 placed');
 
   release();
   await sweeping;
@@ -97,7 +95,7 @@ test('a sign-in code does not wait behind a backlog, even its own recipient’s'
 
   const { held, release } = hang(market, ({ subject }) => !subject.endsWith('code'));
   const sweeping = market.sweep();
-  await expect.poll(() => held, PATIENTLY).toHaveLength(8);
+  await expect.poll(() => held).toHaveLength(8);
   expect((await market.signIn(market.buyer.user.contact)).user).toEqual(market.buyer.user);
   release();
   await sweeping;
@@ -132,7 +130,7 @@ test('a letter that is being tried is not sent again by a second tap or by the s
   market.mend();
   const { held, release } = hang(market, () => true);
   const first = market.operator.post(path);
-  await expect.poll(() => held, PATIENTLY).toHaveLength(1);
+  await expect.poll(() => held).toHaveLength(1);
 
   await expectRefused(market.operator.post(path), 409, /right now/);
   await market.operator.post('/stuck-letters/retry');
