@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { RADIUS, SPACE, TARGET } from '@/constants/theme';
+import { useFocusHandle, type FocusHandleRef } from '@/hooks/use-focus-handle';
 import { defineStyles } from '@/hooks/use-theme';
 import { FieldNote } from './field-note';
 import { Icon } from './icon';
@@ -8,6 +9,7 @@ import { Text } from './text';
 import { Touch } from './touch';
 
 export interface ChoicesProps<T extends string> {
+  ref?: FocusHandleRef;
   label: string;
   options: readonly T[];
   nameOf?: (option: T) => string;
@@ -18,6 +20,7 @@ export interface ChoicesProps<T extends string> {
 }
 
 export function Choices<T extends string>({
+  ref,
   label,
   options,
   nameOf,
@@ -26,16 +29,18 @@ export function Choices<T extends string>({
   error,
 }: ChoicesProps<T>): ReactNode {
   const styles = useStyles();
+  const firstOptionRef = useFocusHandle(ref);
   const several = typeof chosen === 'object';
   return (
     <Column gap="s">
       <Text variant="strong">{label}</Text>
       <Row wrap role={several ? 'group' : 'radiogroup'} aria-label={label}>
-        {options.map((option) => {
+        {options.map((option, index) => {
           const checked = several ? chosen.includes(option) : chosen === option;
           return (
             <Touch
               key={option}
+              ref={index === 0 ? firstOptionRef : undefined}
               role={several ? 'checkbox' : 'radio'}
               aria-checked={checked}
               onPress={() => onChoose(option)}

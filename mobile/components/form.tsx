@@ -45,13 +45,17 @@ export function FormChoices<Values extends FieldValues, Output, T extends string
   Pick<ChoicesProps<T>, 'label' | 'options' | 'nameOf'> & {
     onChosen?: (option: T) => void;
   }): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
     <Choices
       {...props}
-      chosen={field.value}
+      ref={ref}
+      chosen={value}
       onChoose={(option) => {
-        field.onChange(option);
+        onChange(option);
         onChosen?.(option);
       }}
       error={fieldState.error?.message}

@@ -1,6 +1,7 @@
-import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { RADIUS } from '@/constants/theme';
+import { useFocusHandle, type FocusHandleRef } from '@/hooks/use-focus-handle';
 import { Button } from './button';
 import { FieldNote } from './field-note';
 import { Column } from './layout';
@@ -9,7 +10,7 @@ import { Touch } from './touch';
 import { ValueWell } from './value-well';
 
 interface Props extends Omit<PickSheetProps, 'footer' | 'onClose'> {
-  ref?: Ref<Pick<View, 'focus'>>;
+  ref?: FocusHandleRef;
   /** The name of what is picked. */
   shown: string;
   hint?: string;
@@ -20,14 +21,13 @@ interface Props extends Omit<PickSheetProps, 'footer' | 'onClose'> {
 
 /** A field that is filled from a sheet of options. */
 export function PickField({ ref, shown, hint, error, adding, onPick, ...sheet }: Props): ReactNode {
-  const opener = useRef<View>(null);
+  const opener = useFocusHandle(ref);
   const [state, setState] = useState<'open' | 'closed'>();
   const close = (): void => setState('closed');
-  useImperativeHandle(ref, () => ({ focus: () => opener.current?.focus() }));
   // A dialog whose search box took the focus does not know where to give it back.
   useEffect(() => {
     if (state === 'closed') opener.current?.focus();
-  }, [state]);
+  }, [state, opener]);
 
   return (
     <Column gap="xs">

@@ -4,19 +4,19 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { VANCOUVER_ZONE } from '@tidecall/domain/calendar';
 import type { ReactNode } from 'react';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
+import { useFocusHandle, type FocusHandleRef } from '@/hooks/use-focus-handle';
 import { usePalette } from '@/hooks/use-theme';
 import { FieldNote } from './field-note';
 import { Icon, type IconName } from './icon';
-import { InputWell, type InputProps } from './input';
+import { InputWell } from './input';
 import { Column } from './layout';
 import { Text } from './text';
 import { Touch } from './touch';
 
 export interface TypedFieldProps {
-  /** Lets a form bring the field into view, where the value is typed. */
-  ref?: InputProps['ref'];
+  ref?: FocusHandleRef;
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -38,9 +38,10 @@ export interface PickerFieldProps extends TypedFieldProps {
   write: (instant: number) => string;
 }
 
-export function PickerField(props: PickerFieldProps): ReactNode {
+export function PickerField({ ref, ...props }: PickerFieldProps): ReactNode {
   const { label, value, hint, error, mode, icon, instant, earliest, latest } = props;
   const { brand } = usePalette();
+  const viewRef = useFocusHandle(ref);
 
   const choose = (chosen: number): void => {
     props.onChangeText(props.write(chosen));
@@ -86,7 +87,7 @@ export function PickerField(props: PickerFieldProps): ReactNode {
   );
 
   return (
-    <Column gap="xs">
+    <View ref={viewRef} collapsable={false} style={styles.field}>
       {inline ? (
         well
       ) : (
@@ -95,11 +96,12 @@ export function PickerField(props: PickerFieldProps): ReactNode {
         </Touch>
       )}
       <FieldNote error={error && !value ? `Choose a ${mode}.` : error} hint={hint} />
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: SPACE.xs },
   well: { minHeight: 56, paddingHorizontal: SPACE.m, paddingVertical: 7 },
   words: { alignItems: 'flex-start' },
 });

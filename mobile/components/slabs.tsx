@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactNode, type RefObject } from 'react';
+import { ScrollView, StyleSheet, type View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { ScrollIntoViewContext } from '@/hooks/use-focus-handle';
 import { useWidthOf } from '@/hooks/use-width';
 import { Column } from './layout';
 import { PullToRefresh } from './pull-to-refresh';
@@ -17,22 +18,35 @@ interface Props {
 export function Slabs({ children, aside, onRefresh }: Props): ReactNode {
   const wide = useWidthOf('desktop');
   const paddingBottom = SPACE.s + useBottomInset();
+  const scrollViewRef = useRef<ScrollView>(null);
+  // The type of `innerViewRef` does not allow the null that every ref starts with.
+  const contentRef = useRef<View>(null) as RefObject<View>;
+
+  const scrollIntoView = (view: View): void =>
+    view.measureLayout(contentRef.current, (_left, top) =>
+      scrollViewRef.current?.scrollTo({ y: top - SPACE.l }),
+    );
+
   return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-      contentContainerStyle={[styles.content, wide && styles.sideBySide, { paddingBottom }]}
-    >
-      <Column gap="s" fill={wide}>
-        {children}
-      </Column>
-      {aside && (
-        <Column gap="s" style={wide && styles.aside}>
-          {aside}
+    <ScrollIntoViewContext value={scrollIntoView}>
+      <ScrollView
+        ref={scrollViewRef}
+        innerViewRef={contentRef}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+        contentContainerStyle={[styles.content, wide && styles.sideBySide, { paddingBottom }]}
+      >
+        <Column gap="s" fill={wide}>
+          {children}
         </Column>
-      )}
-    </ScrollView>
+        {aside && (
+          <Column gap="s" style={wide && styles.aside}>
+            {aside}
+          </Column>
+        )}
+      </ScrollView>
+    </ScrollIntoViewContext>
   );
 }
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 import { openApp, press } from './support/phone';
 
 test('an operator publishes a draft, sees what needs them, and delivers from the van', async () => {
@@ -18,4 +19,16 @@ test('an operator publishes a draft, sees what needs them, and delivers from the
   await screen.findByText('Shorted');
   await press('button', 'Complete delivery');
   expect(await screen.findByText(/^Delivered\. INV-/)).toBeOnTheScreen();
+});
+
+test('a form scrolls to an invalid field that is not a text input', async () => {
+  const fieldTop = 500;
+  View.prototype.measureLayout.mockImplementation((_content, onSuccess) => onSuccess(0, fieldTop));
+  await openApp('operator', '/listings/new');
+
+  await press('button', 'Save draft');
+
+  await waitFor(() =>
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: fieldTop - 16 }),
+  );
 });
