@@ -209,13 +209,17 @@ test('loading, failed and empty each show alone, and none flashes for another', 
       if (state && state !== window.states.at(-1)) window.states.push(state);
     }).observe(document, { childList: true, subtree: true, characterData: true });
   }, market.buyer.token);
-  await page.route('**/listings?*', (route) => route.abort());
+  // Held until the skeleton shows, since the request starts before the first render.
+  await page.route('**/listings?*', async (route) => {
+    await page.waitForFunction(() => window.states.includes('Loading'));
+    await route.abort();
+  });
   await page.goto('/');
   await expect(heading(page, "We couldn't load the week's list")).toBeVisible();
   await expectAccessible(page);
 
   // Pressed from within the page, since the app also retries by itself and may get there first.
-  await page.unroute('**/listings?*');
+  await page.unrouteAll({ behavior: 'wait' });
   await button(page, 'Retry').evaluateAll((found) => found[0]?.click());
   await expect(screen(page)).toContainText('Next week is already open for orders.');
   await button(page, 'See next week').click();
