@@ -11,6 +11,7 @@ import { toast } from '@/services/toast';
 import { setToken } from '@/services/token';
 import { api } from './api';
 import { keptOnDevice, offlineCache } from './persistence';
+import { preventEviction } from './prevent-eviction';
 import { refusalToasts } from './refusal-toasts';
 import { sessionEnded } from './session-events';
 
@@ -31,7 +32,7 @@ export const store = configureStore({
   middleware: (defaults) =>
     defaults({ serializableCheck: false, immutableCheck: false })
       .prepend(effects.middleware)
-      .concat(refusalToasts, api.middleware),
+      .concat(preventEviction, refusalToasts, api.middleware),
 });
 
 export const persistor = persistStore(store);
