@@ -132,6 +132,27 @@ test('a closed week points to the next, which takes over on Monday with the favo
   await expect.poll(() => speciesShown(page)).toEqual(['Sablefish']);
 });
 
+test("the closed notice never shows above next week's cards", async ({ market, openWindow }) => {
+  await market.publish();
+  await market.publish({ ...CRAB, harvestDay: '2027-01-15' });
+  await market.reach('2027-01-10T20:00:00Z');
+  const page = await openWindow(market.buyer);
+  await page.getByRole('radio', { name: 'Next week' }).click();
+  await expect(card(page, 'Dungeness crab')).toBeVisible();
+  await screen(page).evaluate((main) => {
+    window.renderedTexts = [];
+    const observer = new MutationObserver(() => window.renderedTexts.push(main.textContent));
+    observer.observe(main, { childList: true, subtree: true, characterData: true });
+  });
+
+  await page.getByRole('radio', { name: 'This week' }).click();
+
+  await expect(screen(page)).toContainText(/Ordering has closed.*Sablefish/);
+  expect(await page.evaluate(() => window.renderedTexts)).not.toContainEqual(
+    expect.stringMatching(/Ordering has closed.*Dungeness crab/s),
+  );
+});
+
 test('polls are conditional and move nothing, and a visit to a listing keeps the place', async ({
   market,
   openWindow,

@@ -42,12 +42,12 @@ const DRAW_AHEAD = 100;
 const openListing = (id: string): void => router.navigate(`/listing/${id}`);
 
 /** A chip or a typed letter shows at once, and the cards follow without holding up the next one. */
-export function ListingGrid({ week, settling, ...props }: Props): ReactNode {
+export function ListingGrid(props: Props): ReactNode {
   const { filters } = useFilters();
-  // Delayed as one value: if `settling` updated before `week`, it would re-sort the stale listings.
-  const currentProps = useMemo(() => ({ week, filters, settling }), [week, filters, settling]);
+  // Delayed as one value, or a frame could show one week's cards under another week's notice.
+  const currentProps = useMemo(() => ({ ...props, filters }), [props, filters]);
   const delayedProps = useDelayedValue(currentProps);
-  return <Cards {...props} {...delayedProps} />;
+  return <Cards {...delayedProps} />;
 }
 
 const Cards = memo(function Cards({
