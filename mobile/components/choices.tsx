@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { RADIUS, SPACE, TARGET } from '@/constants/theme';
 import { useFocusHandle, type FocusHandleRef } from '@/hooks/use-focus-handle';
 import { defineStyles } from '@/hooks/use-theme';
 import { FieldNote } from './field-note';
 import { Icon } from './icon';
-import { Column, Row } from './layout';
+import { Row } from './layout';
 import { Text } from './text';
 import { Touch } from './touch';
 
@@ -29,18 +30,17 @@ export function Choices<T extends string>({
   error,
 }: ChoicesProps<T>): ReactNode {
   const styles = useStyles();
-  const firstOptionRef = useFocusHandle(ref);
+  const viewRef = useFocusHandle(ref);
   const several = typeof chosen === 'object';
   return (
-    <Column gap="s">
+    <View ref={viewRef} collapsable={false} tabIndex={-1} style={styles.field}>
       <Text variant="strong">{label}</Text>
       <Row wrap role={several ? 'group' : 'radiogroup'} aria-label={label}>
-        {options.map((option, index) => {
+        {options.map((option) => {
           const checked = several ? chosen.includes(option) : chosen === option;
           return (
             <Touch
               key={option}
-              ref={index === 0 ? firstOptionRef : undefined}
               role={several ? 'checkbox' : 'radio'}
               aria-checked={checked}
               onPress={() => onChoose(option)}
@@ -59,11 +59,12 @@ export function Choices<T extends string>({
         })}
       </Row>
       <FieldNote error={error} />
-    </Column>
+    </View>
   );
 }
 
 const useStyles = defineStyles((palette) => ({
+  field: { gap: SPACE.s },
   choice: {
     minHeight: TARGET,
     maxWidth: '100%',
