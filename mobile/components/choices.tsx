@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { RADIUS, SPACE, TARGET } from '@/constants/theme';
 import { useFocusHandle, type FocusHandleRef } from '@/hooks/use-focus-handle';
 import { defineStyles } from '@/hooks/use-theme';
 import { FieldNote } from './field-note';
 import { Icon } from './icon';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 import { Touch } from './touch';
 
@@ -33,7 +32,7 @@ export function Choices<T extends string>({
   const viewRef = useFocusHandle(ref);
   const several = typeof chosen === 'object';
   return (
-    <View ref={viewRef} collapsable={false} tabIndex={-1} style={styles.field}>
+    <Column ref={viewRef} gap="s" collapsable={false} tabIndex={-1}>
       <Text variant="strong">{label}</Text>
       <Row wrap role={several ? 'group' : 'radiogroup'} aria-label={label}>
         {options.map((option) => {
@@ -59,12 +58,11 @@ export function Choices<T extends string>({
         })}
       </Row>
       <FieldNote error={error} />
-    </View>
+    </Column>
   );
 }
 
 const useStyles = defineStyles((palette) => ({
-  field: { gap: SPACE.s },
   choice: {
     minHeight: TARGET,
     maxWidth: '100%',

@@ -4,7 +4,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { VANCOUVER_ZONE } from '@tidecall/domain/calendar';
 import type { ReactNode } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { useFocusHandle, type FocusHandleRef } from '@/hooks/use-focus-handle';
 import { usePalette } from '@/hooks/use-theme';
@@ -87,7 +87,7 @@ export function PickerField({ ref, ...props }: PickerFieldProps): ReactNode {
   );
 
   return (
-    <View ref={viewRef} collapsable={false} style={styles.field}>
+    <Column ref={viewRef} gap="xs" collapsable={false}>
       {inline ? (
         well
       ) : (
@@ -96,12 +96,11 @@ export function PickerField({ ref, ...props }: PickerFieldProps): ReactNode {
         </Touch>
       )}
       <FieldNote error={error && !value ? `Choose a ${mode}.` : error} hint={hint} />
-    </View>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACE.xs },
   well: { minHeight: 56, paddingHorizontal: SPACE.m, paddingVertical: 7 },
   words: { alignItems: 'flex-start' },
 });

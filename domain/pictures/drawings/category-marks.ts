@@ -4,11 +4,8 @@ import type { Shape } from '../picture';
 
 // Emblems on a disc, so that none is taken for the portrait of a particular animal.
 
-const DISC = 'M40 50C40 28 58 10 80 10C102 10 120 28 120 50C120 72 102 90 80 90C58 90 40 72 40 50Z';
-const RING = 'M44 50C44 30 60 14 80 14C100 14 116 30 116 50C116 70 100 86 80 86C60 86 44 70 44 50Z';
-
 function disc(colour: string): Shape[] {
-  return [fill(DISC, colour), line(RING, WHITE, 0.9, 0.4)];
+  return [fill(circle(80, 50, 40), colour), line(circle(80, 50, 36), WHITE, 0.9, 0.4)];
 }
 
 export function finfishMark(): Shape[] {

@@ -359,7 +359,7 @@ export function steelhead(): Shape[] {
         [39, 52],
         [27, 62],
       ],
-      mouth: 'M5.600 51.5Q12 52 19 54.5',
+      mouth: 'M5.6 51.5Q12 52 19 54.5',
       eye: [15, 47, 2.7],
     },
     {
