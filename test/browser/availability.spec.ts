@@ -1,5 +1,6 @@
 import { HOUR, MINUTE, SECOND } from '@tidecall/domain/calendar';
 import { SPECIES } from '@tidecall/domain/species';
+import { CRAB } from '../support/samples';
 import {
   button,
   cached,
@@ -12,12 +13,6 @@ import {
 } from './support/screens';
 import { expect, expectAccessible, test } from './support/test';
 
-const CRAB = {
-  species: 'Dungeness crab',
-  category: 'crustacean',
-  harvestMethod: 'Trap',
-  pricePerUnit: 1750,
-};
 const URCHIN = {
   species: 'Red sea urchin',
   category: 'other',

@@ -17,6 +17,15 @@ import {
 } from './support/screens';
 import { expect, expectAccessible, test } from './support/test';
 
+/** Orders 4 kg of Sablefish. The server stores the order, and its response is dropped. */
+async function placeOrderWithLostResponse(page) {
+  await addToCart(page, 'Sablefish', '4');
+  await tab(page, 'Cart').click();
+  await loseNextAnswer(page, '/orders');
+  await button(page, 'Place order').click();
+  await expect(screen(page)).toContainText('your order may have gone through');
+}
+
 test('an order whose answer is lost is not placed twice', async ({
   market,
   openWindow,
@@ -25,11 +34,7 @@ test('an order whose answer is lost is not placed twice', async ({
   lookout.allowOutage();
   await market.publish({ estQty: 4 });
   const page = await openWindow(market.buyer);
-  await addToCart(page, 'Sablefish', '4');
-  await tab(page, 'Cart').click();
-  await loseNextAnswer(page, '/orders');
-  await button(page, 'Place order').click();
-  await expect(screen(page)).toContainText('your order may have gone through');
+  await placeOrderWithLostResponse(page);
 
   await page.reload();
   await button(page, 'Place order').click();
@@ -47,11 +52,7 @@ test('a cart that grew after a lost answer keeps only what was not ordered', asy
   allowRefusal(409, '/orders');
   for (const terms of [{}, CRAB]) await market.publish(terms);
   const page = await openWindow(market.buyer);
-  await addToCart(page, 'Sablefish', '4');
-  await tab(page, 'Cart').click();
-  await loseNextAnswer(page, '/orders');
-  await button(page, 'Place order').click();
-  await expect(screen(page)).toContainText('your order may have gone through');
+  await placeOrderWithLostResponse(page);
 
   await tab(page, 'Availability').click();
   await addToCart(page, 'Dungeness crab', '2');
@@ -76,11 +77,7 @@ test('an order in doubt that has since been cancelled is placed anew', async ({
   lookout.allowOutage();
   await market.publish();
   const page = await openWindow(market.buyer);
-  await addToCart(page, 'Sablefish', '4');
-  await tab(page, 'Cart').click();
-  await loseNextAnswer(page, '/orders');
-  await button(page, 'Place order').click();
-  await expect(screen(page)).toContainText('your order may have gone through');
+  await placeOrderWithLostResponse(page);
   const [lost] = await itemsOf<Order>(market.buyer, '/orders');
   await market.buyer.post(`/orders/${lost.id}/cancel`);
 

@@ -38,6 +38,7 @@ export const LISTING: Omit<NewListing, 'harvesterId'> = {
 export const CRAB: Partial<NewListing> = {
   species: 'Dungeness crab',
   category: 'crustacean',
+  harvestMethod: 'Trap',
   unit: 'lb',
   increment: 2,
   pricePerUnit: 1750,
