@@ -2,7 +2,14 @@ import timeDialog from '@react-native-community/datetimepicker/src/specs/NativeM
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { openApp, press, setAppState, setNetworkConnected, tap } from './support/phone';
+import {
+  openApp,
+  press,
+  setAppState,
+  setNetworkConnected,
+  setServerReachable,
+  tap,
+} from './support/phone';
 
 const getAncestors = (element) => (element ? [element, ...getAncestors(element.parent)] : []);
 const getAncestorStyles = (element) =>
@@ -61,6 +68,7 @@ test('the Save button stays above the keyboard', async () => {
   await waitFor(() => expect(getAncestorStyles(saveButton)).toContainEqual({ paddingBottom: 300 }));
 });
 
+// This uses up the sample's one confirmed request, so later tests cannot open the catch form.
 test('a catch is saved with the time from the native picker', async () => {
   const saveButton = await openCatchForm();
 
@@ -70,6 +78,16 @@ test('a catch is saved with the time from the native picker', async () => {
   expect(await screen.findByText('Harvested at 6:40 am')).toBeOnTheScreen();
 });
 
+test('Back returns from the inbox to the requests', async () => {
+  await press('button', /^Inbox/);
+  await screen.findByText('Inbox');
+
+  await press('button', 'Back');
+
+  await waitFor(() => expect(screen.queryByText('Inbox')).not.toBeOnTheScreen());
+  expect(screen.getByRole('tab', { name: 'Requests', selected: true })).toBeOnTheScreen();
+});
+
 test('the offline banner shows until the network returns', async () => {
   // Polling stops in the background, so a failed poll cannot be what shows the banner.
   await setAppState('background');
@@ -77,6 +95,17 @@ test('the offline banner shows until the network returns', async () => {
   expect(await screen.findByText(/^Offline, last updated at/)).toBeOnTheScreen();
 
   await setNetworkConnected(true);
+  await waitFor(() => expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen());
+});
+
+test('returning to the foreground refetches', async () => {
+  await setAppState('background');
+  await setNetworkConnected(false);
+  await screen.findByText(/^Offline, last updated at/);
+  // With no NetInfo event the app sends no probe, so only a refetch can clear the banner.
+  await setServerReachable(true);
+
   await setAppState('active');
+
   await waitFor(() => expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen());
 });

@@ -50,13 +50,17 @@ export async function onDisk(): Promise<string> {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
+export async function setServerReachable(isReachable: boolean): Promise<void> {
+  server.send({ isReachable });
+  await once(server, 'message');
+}
+
 /**
  * Blocks or restores the server's connections, then emits the NetInfo event. The event alone is not
  * enough: any response marks the app as online again.
  */
 export async function setNetworkConnected(isConnected: boolean): Promise<void> {
-  server.send({ isReachable: isConnected });
-  await once(server, 'message');
+  await setServerReachable(isConnected);
   const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
   listener({ isConnected });
 }
